@@ -1,0 +1,8 @@
+from django.urls import URLPattern, URLResolver, include, path
+
+urlpatterns: list[URLPattern | URLResolver] = [
+    path("", include("core.urls")),
+    path("", include("accounts.urls")),
+    path("", include("profiles.urls")),
+    path("", include("logbook.urls")),
+]

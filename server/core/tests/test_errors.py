@@ -1,0 +1,21 @@
+from core.tests.helpers import create_client
+
+
+def test_validation_error_names_its_fields():
+    response = create_client().post("/auth/sign-in", {"phone": "13800138000"})
+
+    assert response.json()["fieldErrors"] == {"code": ["required"]}
+
+
+def test_invalid_token_has_the_common_error_format():
+    response = create_client().get("/me", HTTP_AUTHORIZATION="Bearer invalid")
+
+    assert set(response.json()) == {"code", "message"}
+
+
+def test_oversized_body_is_refused(settings):
+    settings.DATA_UPLOAD_MAX_MEMORY_SIZE = 100
+
+    response = create_client().post("/auth/refresh", {"refresh": "x" * 200})
+
+    assert (response.status_code, response.json()["code"]) == (413, "request_too_large")

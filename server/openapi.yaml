@@ -1,0 +1,1032 @@
+openapi: 3.0.3
+info:
+  title: Isletta API
+  version: 1.0.0
+paths:
+  /auth/code:
+    post:
+      operationId: authCodeCreate
+      description: Sends a sign-in code, and returns the number that it went to as
+        E.164.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignInCodeRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Phone'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/refresh:
+    post:
+      operationId: authRefreshCreate
+      description: Revokes the refresh token and returns a new pair.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshTokenRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TokenPair'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/sign-in:
+    post:
+      operationId: authSignInCreate
+      description: Exchanges a sign-in code for tokens.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignInRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/sign-out:
+    post:
+      operationId: authSignOutCreate
+      description: Revokes the refresh token.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshTokenRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /config:
+    get:
+      operationId: configRetrieve
+      description: Returns the operator's settings that the app caches.
+      tags:
+      - config
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AppConfig'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /health:
+    get:
+      operationId: healthRetrieve
+      description: Succeeds if the database answers.
+      tags:
+      - health
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me:
+    get:
+      operationId: meRetrieve
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: mePartialUpdate
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedUserRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /profiles:
+    get:
+      operationId: profilesList
+      tags:
+      - profiles
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Profile'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: profilesCreate
+      tags:
+      - profiles
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ProfileRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Profile'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /profiles/{id}:
+    get:
+      operationId: profilesRetrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this patient profile.
+        required: true
+      tags:
+      - profiles
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Profile'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: profilesPartialUpdate
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this patient profile.
+        required: true
+      tags:
+      - profiles
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedProfileRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Profile'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: profilesDestroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this patient profile.
+        required: true
+      tags:
+      - profiles
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sync:
+    post:
+      operationId: syncCreate
+      description: Uploads pending entries and downloads the changes after `cursor`.
+      tags:
+      - sync
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SyncRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SyncResponse'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+components:
+  schemas:
+    AppConfig:
+      type: object
+      properties:
+        helplinePhone:
+          type: string
+        emergencyPhone:
+          type: string
+      required:
+      - emergencyPhone
+      - helplinePhone
+    EntryAuthor:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        displayName:
+          type: string
+          maxLength: 40
+      required:
+      - id
+    EntryResult:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null if the entry's id is invalid.
+        status:
+          enum:
+          - accepted
+          - superseded
+          - rejected
+          type: string
+        entry:
+          allOf:
+          - $ref: '#/components/schemas/LogEntry'
+          description: The server's version, if superseded.
+        code:
+          type: string
+          description: The reason, if rejected.
+      required:
+      - id
+      - status
+    Error:
+      type: object
+      properties:
+        code:
+          type: string
+        message:
+          type: string
+        fieldErrors:
+          type: object
+          additionalProperties: {}
+          description: Error codes by field name.
+      required:
+      - code
+      - message
+    Health:
+      type: object
+      properties:
+        healthy:
+          type: boolean
+      required:
+      - healthy
+    LogEntry:
+      type: object
+      description: A field without a value is omitted.
+      properties:
+        id:
+          type: string
+          format: uuid
+        authorId:
+          type: string
+          format: uuid
+          readOnly: true
+        type:
+          enum:
+          - glucose
+          - insulin
+          - carbs
+          - exercise
+          - note
+          - ketones
+          type: string
+        time:
+          type: string
+          format: date-time
+        utcOffsetMinutes:
+          type: integer
+          maximum: 840
+          minimum: -720
+        glucoseMmol:
+          type: number
+          format: double
+          maximum: 33.3333
+          minimum: 1.1
+        readingKind:
+          enum:
+          - meter
+          - sensor
+          - ''
+          type: string
+        deviceLimitExceeded:
+          enum:
+          - low
+          - high
+          - ''
+          type: string
+        insulinUnits:
+          type: number
+          format: double
+          maximum: 100
+          minimum: 0
+        insulinKind:
+          enum:
+          - rapid
+          - basal
+          - ''
+          type: string
+        carbsG:
+          type: number
+          format: double
+          maximum: 500
+          minimum: 0
+        mealItems:
+          type: array
+          items:
+            $ref: '#/components/schemas/MealItem'
+          maxItems: 50
+        exerciseMin:
+          type: integer
+          maximum: 1440
+          minimum: 1
+        ketonesMmol:
+          type: number
+          format: double
+          maximum: 10
+          minimum: 0
+        mealTag:
+          enum:
+          - fasting
+          - beforeMeal
+          - afterMeal
+          - bedtime
+          - night
+          - other
+          type: string
+        note:
+          type: string
+          maxLength: 2000
+        source:
+          enum:
+          - manual
+          - device
+          - photoAI
+          type: string
+        deviceId:
+          type: string
+          format: uuid
+          nullable: true
+        updatedAt:
+          type: string
+          format: date-time
+        deleted:
+          type: boolean
+      required:
+      - authorId
+      - id
+      - time
+      - type
+      - updatedAt
+      - utcOffsetMinutes
+    LogEntryRequest:
+      type: object
+      description: A field without a value is omitted.
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - glucose
+          - insulin
+          - carbs
+          - exercise
+          - note
+          - ketones
+          type: string
+        time:
+          type: string
+          format: date-time
+        utcOffsetMinutes:
+          type: integer
+          maximum: 840
+          minimum: -720
+        glucoseMmol:
+          type: number
+          format: double
+          maximum: 33.3333
+          minimum: 1.1
+        readingKind:
+          enum:
+          - meter
+          - sensor
+          - ''
+          type: string
+        deviceLimitExceeded:
+          enum:
+          - low
+          - high
+          - ''
+          type: string
+        insulinUnits:
+          type: number
+          format: double
+          maximum: 100
+          minimum: 0
+        insulinKind:
+          enum:
+          - rapid
+          - basal
+          - ''
+          type: string
+        carbsG:
+          type: number
+          format: double
+          maximum: 500
+          minimum: 0
+        mealItems:
+          type: array
+          items:
+            $ref: '#/components/schemas/MealItemRequest'
+          maxItems: 50
+        exerciseMin:
+          type: integer
+          maximum: 1440
+          minimum: 1
+        ketonesMmol:
+          type: number
+          format: double
+          maximum: 10
+          minimum: 0
+        mealTag:
+          enum:
+          - fasting
+          - beforeMeal
+          - afterMeal
+          - bedtime
+          - night
+          - other
+          type: string
+        note:
+          type: string
+          maxLength: 2000
+        source:
+          enum:
+          - manual
+          - device
+          - photoAI
+          type: string
+        deviceId:
+          type: string
+          format: uuid
+          nullable: true
+        updatedAt:
+          type: string
+          format: date-time
+        deleted:
+          type: boolean
+      required:
+      - id
+      - time
+      - type
+      - updatedAt
+      - utcOffsetMinutes
+    MealItem:
+      type: object
+      description: A food as it was when the meal was logged.
+      properties:
+        foodId:
+          type: string
+          maxLength: 80
+        name:
+          type: string
+          maxLength: 200
+        grams:
+          type: number
+          format: double
+          maximum: 5000
+          minimum: 0
+        carbsG:
+          type: number
+          format: double
+          maximum: 500
+          minimum: 0
+      required:
+      - carbsG
+      - name
+    MealItemRequest:
+      type: object
+      description: A food as it was when the meal was logged.
+      properties:
+        foodId:
+          type: string
+          minLength: 1
+          maxLength: 80
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        grams:
+          type: number
+          format: double
+          maximum: 5000
+          minimum: 0
+        carbsG:
+          type: number
+          format: double
+          maximum: 500
+          minimum: 0
+      required:
+      - carbsG
+      - name
+    PatchedProfileRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Generated by the client.
+        name:
+          type: string
+          minLength: 1
+          maxLength: 40
+        birthDate:
+          type: string
+          format: date
+        diagnosisDate:
+          type: string
+          format: date
+        sex:
+          enum:
+          - female
+          - male
+          - other
+          type: string
+        unit:
+          enum:
+          - mmolL
+          - mgdL
+          type: string
+        targetLow:
+          type: number
+          format: double
+          maximum: 8
+          minimum: 3.3
+        targetHigh:
+          type: number
+          format: double
+          maximum: 15
+          minimum: 6
+        isGuardian:
+          type: boolean
+        communityTag:
+          enum:
+          - newlyDiagnosed
+          - experienced
+          - none
+          type: string
+        shareLogWithCareTeam:
+          type: boolean
+    PatchedUserRequest:
+      type: object
+      properties:
+        displayName:
+          type: string
+          maxLength: 40
+        language:
+          enum:
+          - en
+          - zh-CN
+          type: string
+    Phone:
+      type: object
+      properties:
+        phone:
+          type: string
+          maxLength: 40
+      required:
+      - phone
+    Profile:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Generated by the client.
+        ownerUserId:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          maxLength: 40
+        birthDate:
+          type: string
+          format: date
+        diagnosisDate:
+          type: string
+          format: date
+        sex:
+          enum:
+          - female
+          - male
+          - other
+          type: string
+        unit:
+          enum:
+          - mmolL
+          - mgdL
+          type: string
+        targetLow:
+          type: number
+          format: double
+          maximum: 8
+          minimum: 3.3
+        targetHigh:
+          type: number
+          format: double
+          maximum: 15
+          minimum: 6
+        isGuardian:
+          type: boolean
+        communityTag:
+          enum:
+          - newlyDiagnosed
+          - experienced
+          - none
+          type: string
+        shareLogWithCareTeam:
+          type: boolean
+        accessRole:
+          enum:
+          - owner
+          - editor
+          - viewer
+          type: string
+          readOnly: true
+        authors:
+          type: array
+          items:
+            $ref: '#/components/schemas/EntryAuthor'
+          readOnly: true
+          description: Present and past members.
+      required:
+      - accessRole
+      - authors
+      - birthDate
+      - diagnosisDate
+      - id
+      - name
+      - ownerUserId
+      - sex
+      - targetHigh
+      - targetLow
+    ProfileRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Generated by the client.
+        name:
+          type: string
+          minLength: 1
+          maxLength: 40
+        birthDate:
+          type: string
+          format: date
+        diagnosisDate:
+          type: string
+          format: date
+        sex:
+          enum:
+          - female
+          - male
+          - other
+          type: string
+        unit:
+          enum:
+          - mmolL
+          - mgdL
+          type: string
+        targetLow:
+          type: number
+          format: double
+          maximum: 8
+          minimum: 3.3
+        targetHigh:
+          type: number
+          format: double
+          maximum: 15
+          minimum: 6
+        isGuardian:
+          type: boolean
+        communityTag:
+          enum:
+          - newlyDiagnosed
+          - experienced
+          - none
+          type: string
+        shareLogWithCareTeam:
+          type: boolean
+      required:
+      - birthDate
+      - diagnosisDate
+      - id
+      - name
+      - sex
+      - targetHigh
+      - targetLow
+    RefreshTokenRequest:
+      type: object
+      properties:
+        refresh:
+          type: string
+          minLength: 1
+          maxLength: 1000
+      required:
+      - refresh
+    Session:
+      type: object
+      properties:
+        tokens:
+          $ref: '#/components/schemas/TokenPair'
+        user:
+          $ref: '#/components/schemas/User'
+      required:
+      - tokens
+      - user
+    SignInCodeRequest:
+      type: object
+      properties:
+        phone:
+          type: string
+          minLength: 1
+          maxLength: 40
+        language:
+          enum:
+          - en
+          - zh-CN
+          type: string
+          default: en
+      required:
+      - phone
+    SignInRequest:
+      type: object
+      properties:
+        phone:
+          type: string
+          minLength: 1
+          maxLength: 40
+        code:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{6}$
+      required:
+      - code
+      - phone
+    SyncRequest:
+      type: object
+      properties:
+        profileId:
+          type: string
+          format: uuid
+        cursor:
+          type: integer
+          maximum: 9007199254740992
+          minimum: 0
+          format: int64
+        entries:
+          type: array
+          items:
+            $ref: '#/components/schemas/LogEntryRequest'
+          maxItems: 1000
+      required:
+      - cursor
+      - entries
+      - profileId
+    SyncResponse:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/EntryResult'
+          description: One per request entry, in order.
+        changes:
+          type: array
+          items:
+            $ref: '#/components/schemas/LogEntry'
+        cursor:
+          type: integer
+        hasMore:
+          type: boolean
+        serverTime:
+          type: string
+          format: date-time
+      required:
+      - changes
+      - cursor
+      - hasMore
+      - results
+      - serverTime
+    TokenPair:
+      type: object
+      properties:
+        refresh:
+          type: string
+          maxLength: 1000
+        access:
+          type: string
+      required:
+      - access
+      - refresh
+    User:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        phone:
+          type: string
+          readOnly: true
+          description: E.164
+        displayName:
+          type: string
+          maxLength: 40
+        language:
+          enum:
+          - en
+          - zh-CN
+          type: string
+        role:
+          enum:
+          - patient
+          - staff
+          - admin
+          type: string
+          readOnly: true
+        staffKind:
+          enum:
+          - doctor
+          - nurse
+          - educator
+          - dietitian
+          - counsellor
+          type: string
+          readOnly: true
+        verified:
+          type: boolean
+          readOnly: true
+      required:
+      - id
+      - phone
+      - role
+      - staffKind
+      - verified
+  securitySchemes:
+    jwtAuth:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT

@@ -1,0 +1,82 @@
+import uuid
+
+import pytest
+
+from accounts.tests.factories import UserFactory
+from core.tests.helpers import create_client
+from profiles.models import PatientProfile
+from profiles.services import update_profile
+from profiles.tests.factories import GrantFactory, ProfileFactory
+
+
+def build_profile_body(**overrides):
+    return {
+        "id": uuid.uuid4(),
+        "name": "王小明",
+        "birthDate": "2018-03-01",
+        "diagnosisDate": "2025-06-10",
+        "sex": "male",
+        "targetLow": 3.9,
+        "targetHigh": 10,
+        **overrides,
+    }
+
+
+def test_targets_are_json_numbers():
+    body = create_client(UserFactory()).post("/profiles", build_profile_body()).json()
+
+    assert (body["targetLow"], body["targetHigh"]) == (3.9, 10)
+
+
+def test_repeated_request_creates_one_profile():
+    client = create_client(UserFactory())
+    body = build_profile_body()
+
+    client.post("/profiles", body)
+    client.post("/profiles", body)
+
+    assert PatientProfile.objects.count() == 1
+
+
+@pytest.mark.parametrize(
+    ("overrides", "expected_errors"),
+    [
+        ({"diagnosisDate": "2017-01-01"}, {"diagnosisDate": ["before_birth"]}),
+        ({"diagnosisDate": "2999-01-01"}, {"diagnosisDate": ["future_date"]}),
+        ({"targetLow": 7, "targetHigh": 7}, {"targetHigh": ["not_above_low"]}),
+    ],
+)
+def test_inconsistent_profile_is_refused(overrides, expected_errors):
+    response = create_client(UserFactory()).post("/profiles", build_profile_body(**overrides))
+
+    assert response.json()["fieldErrors"] == expected_errors
+
+
+def test_list_omits_profiles_of_other_users():
+    ProfileFactory()
+
+    assert create_client(UserFactory()).get("/profiles").json() == []
+
+
+@pytest.mark.parametrize("role", ["editor", "viewer"])
+def test_list_states_the_caregiver_role(role):
+    grant = GrantFactory(role=role)
+
+    assert create_client(grant.user).get("/profiles").json()[0]["accessRole"] == role
+
+
+def test_editor_cannot_change_the_profile():
+    grant = GrantFactory()
+
+    response = create_client(grant.user).patch(f"/profiles/{grant.profile_id}", {"name": "Other"})
+
+    assert response.status_code == 404
+
+
+def test_update_keeps_a_concurrently_advanced_log_revision():
+    profile = ProfileFactory()
+    PatientProfile.objects.update(log_revision=7)
+
+    update_profile(profile=profile, fields={"name": "Other"})
+
+    assert PatientProfile.objects.get().log_revision == 7
