@@ -711,7 +711,7 @@ components:
           type: number
           format: double
           maximum: 8
-          minimum: 3.3
+          minimum: 3.2778
         targetHigh:
           type: number
           format: double
@@ -781,7 +781,7 @@ components:
           type: number
           format: double
           maximum: 8
-          minimum: 3.3
+          minimum: 3.2778
         targetHigh:
           type: number
           format: double
@@ -853,7 +853,7 @@ components:
           type: number
           format: double
           maximum: 8
-          minimum: 3.3
+          minimum: 3.2778
         targetHigh:
           type: number
           format: double

@@ -20,5 +20,7 @@ class FakeSmsSender:
         logger.info("SMS to %s: %s", phone, text)
 
 
-def find_latest_message(phone: str) -> SmsMessage | None:
-    return next((message for message in reversed(list(outbox)) if message.phone == phone), None)
+def find_latest_message(phone: str | None) -> SmsMessage | None:
+    """Returns the latest message to `phone`, or to anyone if `phone` is None."""
+    messages = [message for message in list(outbox) if phone in (None, message.phone)]
+    return messages[-1] if messages else None

@@ -3,7 +3,7 @@
 from config.base_settings import *  # noqa: F403
 from config.base_settings import INSTALLED_APPS, MIDDLEWARE, REST_FRAMEWORK, THROTTLE_RATES, env
 
-SECRET_KEY = "development-only-secret-key-of-at-least-32-bytes"
+SECRET_KEY = "development-only-secret-key-that-is-long-enough-for-the-deploy-check"
 ALLOWED_HOSTS = ["*"]
 DATABASES = {"default": env.db("DATABASE_URL", default="postgres:///isletta")}
 DATABASES["default"]["NAME"] += env.str("DATABASE_NAME_SUFFIX", default="")

@@ -1,8 +1,9 @@
 from django.urls import include, path
 
-from dev.views import get_latest_sms
+from dev.views import LatestSmsView, SessionView
 
 urlpatterns = [
     path("", include("config.urls")),
-    path("dev/sms", get_latest_sms),
+    path("dev/sms", LatestSmsView.as_view()),
+    path("dev/sessions", SessionView.as_view()),
 ]

@@ -1,16 +1,39 @@
 from dataclasses import asdict
 from ipaddress import ip_address
 
-from django.http import Http404, HttpRequest, JsonResponse
+from rest_framework.permissions import BasePermission
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
 
+from accounts.models import User
+from accounts.serializers import PhoneSerializer, SessionSerializer
+from accounts.tokens import create_token_pair
+from core.requests import validate_body
 from dev.fake_sms import find_latest_message
 
 
-def get_latest_sms(request: HttpRequest) -> JsonResponse:
-    # The development server listens on the local network, where codes must not be readable.
-    if not ip_address(request.META["REMOTE_ADDR"]).is_loopback:
-        raise Http404
-    message = find_latest_message(request.GET.get("phone", ""))
-    if message is None:
-        raise Http404
-    return JsonResponse(asdict(message))
+class IsLoopbackClient(BasePermission):
+    def has_permission(self, request: Request, view: APIView) -> bool:
+        return ip_address(request.META["REMOTE_ADDR"]).is_loopback
+
+
+class DevelopmentView(APIView):
+    """Serves this machine only, although the development server listens on the local network."""
+
+    authentication_classes = []
+    permission_classes = [IsLoopbackClient]
+
+
+class LatestSmsView(DevelopmentView):
+    def get(self, request: Request) -> Response:
+        message = find_latest_message(request.query_params.get("phone"))
+        return Response({"message": asdict(message) if message else None})
+
+
+class SessionView(DevelopmentView):
+    def post(self, request: Request) -> Response:
+        """Returns a session without a code. `user` holds the fields of a new user, such as role."""
+        phone = validate_body(request, PhoneSerializer)["phone"]
+        user, _ = User.objects.get_or_create(phone=phone, defaults=request.data.get("user"))
+        return Response(SessionSerializer({"tokens": create_token_pair(user), "user": user}).data)
