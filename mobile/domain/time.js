@@ -1,0 +1,45 @@
+// A "day" is a plain date, YYYY-MM-DD, with no time zone.
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+function getUtcDay(timeMs) {
+  return new Date(timeMs).toISOString().slice(0, 10);
+}
+
+/** Returns the `time` and `utcOffsetMinutes` of an entry made on this phone at `date`. */
+export function createEntryTime(date) {
+  // Subtracting from zero, unlike negating, does not give -0 in UTC.
+  return { time: date.toISOString(), utcOffsetMinutes: 0 - date.getTimezoneOffset() };
+}
+
+/** Returns the patient's local day at the entry, whatever the viewer's time zone. */
+export function getEntryDay({ time, utcOffsetMinutes }) {
+  return getUtcDay(Date.parse(time) + utcOffsetMinutes * MINUTE_MS);
+}
+
+/** Returns the day of `date` in this phone's time zone. */
+export function getLocalDay(date) {
+  return getEntryDay(createEntryTime(date));
+}
+
+/** Returns noon of `day` in this phone's time zone. Daylight saving can skip midnight. */
+export function convertDayToDate(day) {
+  const [year, month, dayOfMonth] = day.split('-').map(Number);
+  return new Date(year, month - 1, dayOfMonth, 12);
+}
+
+export function addDays(day, dayCount) {
+  return getUtcDay(Date.parse(day) + dayCount * DAY_MS);
+}
+
+export function countDaysBetween(firstDay, lastDay) {
+  return (Date.parse(lastDay) - Date.parse(firstDay)) / DAY_MS;
+}
+
+/** Lists the days from `firstDay` to `lastDay`, both included. */
+export function listDays(firstDay, lastDay) {
+  const length = countDaysBetween(firstDay, lastDay) + 1;
+  return Array.from({ length }, (_, index) => addDays(firstDay, index));
+}

@@ -1,0 +1,52 @@
+/** A stored map from UUID to value, split by the first two hex digits to keep each key small. */
+export class ShardedMap {
+  constructor(storage, prefix) {
+    this.storage = storage;
+    this.prefix = prefix;
+  }
+
+  getShardKey(id) {
+    return this.prefix + id.slice(0, 2);
+  }
+
+  async readShards(ids) {
+    const keys = [...new Set(ids.map((id) => this.getShardKey(id)))];
+    const shards = await this.storage.readValues(keys);
+    return new Map(keys.map((key, index) => [key, shards[index] ?? {}]));
+  }
+
+  /** Returns the values in the order of `ids`, with undefined for a missing id. */
+  async readValues(ids) {
+    const shards = await this.readShards(ids);
+    return ids.map((id) => shards.get(this.getShardKey(id))[id]);
+  }
+
+  /** Returns up to `maxCount` matching values, reading no more shards than that takes. */
+  async findValues(isMatch, maxCount = Infinity) {
+    const values = [];
+    for (const key of await this.storage.listKeys(this.prefix)) {
+      if (values.length >= maxCount) break;
+      values.push(...Object.values(await this.storage.readValue(key)).filter(isMatch));
+    }
+    return values.slice(0, maxCount);
+  }
+
+  async writeValues(pairs) {
+    const shards = await this.readShards(pairs.map(([id]) => id));
+    for (const [id, value] of pairs) shards.get(this.getShardKey(id))[id] = value;
+    await this.storage.writeValues([...shards]);
+  }
+
+  async removeValues(ids) {
+    const shards = await this.readShards(ids);
+    for (const id of ids) delete shards.get(this.getShardKey(id))[id];
+    const emptyKeys = [...shards.keys()].filter((key) => Object.keys(shards.get(key)).length === 0);
+    for (const key of emptyKeys) shards.delete(key);
+    await this.storage.writeValues([...shards]);
+    await this.storage.removeKeys(emptyKeys);
+  }
+
+  removeAll() {
+    return this.storage.removeByPrefix(this.prefix);
+  }
+}
