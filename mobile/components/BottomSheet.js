@@ -1,0 +1,80 @@
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from './IconButton';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+import { useTheme } from './ThemeProvider';
+import { RADIUS, SPACING } from '../constants/theme';
+
+/**
+ * A sheet over the screen; render it while it should be open. Keep a text field's state in a child
+ * component: the portal delivers new props one render late, which moves the caret.
+ */
+export function BottomSheet({ title, subtitle, actions, footer, onDismiss, children }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const sheetStyle = {
+    backgroundColor: colors.surface,
+    marginTop: insets.top + SPACING.xl,
+    paddingBottom: Math.max(insets.bottom, SPACING.lg),
+  };
+  return (
+    <Portal>
+      <Modal
+        visible
+        onDismiss={onDismiss}
+        overlayAccessibilityLabel={t('common.dismiss')}
+        style={styles.modal}
+        contentContainerStyle={styles.modalContent}
+      >
+        <KeyboardAvoidingView behavior="padding" style={styles.modalContent}>
+          <Pressable
+            accessible={false}
+            focusable={false}
+            onPress={onDismiss}
+            style={styles.backdrop}
+          />
+          <View role="dialog" aria-label={title} style={[styles.sheet, sheetStyle]}>
+            <Row gap="xs" style={styles.titleRow}>
+              <Column fill>
+                <Text variant="header" role="heading">
+                  {title}
+                </Text>
+                {subtitle ? (
+                  <Text variant="caption" color="textMuted">
+                    {subtitle}
+                  </Text>
+                ) : null}
+              </Column>
+              {actions}
+              <IconButton
+                icon="close"
+                color="textMuted"
+                label={t('common.close')}
+                onPress={onDismiss}
+              />
+            </Row>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.section}>
+              {children}
+            </ScrollView>
+            {footer ? <View style={styles.section}>{footer}</View> : null}
+          </View>
+        </KeyboardAvoidingView>
+      </Modal>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: { marginTop: 0, marginBottom: 0 },
+  // Full height, because KeyboardAvoidingView measures itself against the top of its parent.
+  modalContent: { flex: 1, justifyContent: 'flex-end' },
+  backdrop: { position: 'absolute', inset: 0 },
+  sheet: { flexShrink: 1, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
+  titleRow: { paddingLeft: SPACING.lg, paddingRight: SPACING.sm, paddingTop: SPACING.lg },
+  section: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+});

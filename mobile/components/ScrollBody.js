@@ -1,0 +1,49 @@
+import { useEffect, useRef } from 'react';
+import { Keyboard, ScrollView, TextInput } from 'react-native';
+
+import { useScreenContentStyle } from './Screen';
+import { useRefreshControl } from './useRefreshControl';
+
+// Leaves room for the error text below the focused field.
+const FIELD_CLEARANCE = 64;
+
+function revealFocusedField(scrollView, viewport) {
+  TextInput.State.currentlyFocusedInput()?.measureLayout(
+    scrollView.getInnerViewRef(),
+    (left, top, width, height) => {
+      const minOffset = Math.min(top, top + height + FIELD_CLEARANCE - viewport.height);
+      if (minOffset > viewport.offset) scrollView.scrollTo({ y: minOffset });
+    },
+  );
+}
+
+/** A Screen's scrolling body. It keeps the focused field in view when the keyboard opens. */
+export function ScrollBody({ onRefresh, children }) {
+  const scrollViewRef = useRef(null);
+  const viewportRef = useRef({ offset: 0, height: 0 });
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      revealFocusedField(scrollViewRef.current, viewportRef.current),
+    );
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      contentContainerStyle={useScreenContentStyle()}
+      refreshControl={useRefreshControl(onRefresh)}
+      keyboardShouldPersistTaps="handled"
+      onLayout={({ nativeEvent }) => {
+        viewportRef.current.height = nativeEvent.layout.height;
+      }}
+      onScroll={({ nativeEvent }) => {
+        viewportRef.current.offset = nativeEvent.contentOffset.y;
+      }}
+      scrollEventThrottle={50}
+    >
+      {children}
+    </ScrollView>
+  );
+}

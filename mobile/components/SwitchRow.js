@@ -1,0 +1,19 @@
+import { Switch } from 'react-native-paper';
+
+import { ListRow } from './ListRow';
+
+export function SwitchRow({ value, onValueChange, disabled, ...rowProps }) {
+  return (
+    <ListRow
+      {...rowProps}
+      trailing={
+        <Switch
+          aria-label={rowProps.title}
+          value={value}
+          onValueChange={onValueChange}
+          disabled={disabled}
+        />
+      }
+    />
+  );
+}

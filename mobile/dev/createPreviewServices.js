@@ -1,0 +1,27 @@
+import { appState } from '../services/appState';
+import { asyncStorage } from './standIns/asyncStorage';
+import { dateTimePicker } from './standIns/dateTimePicker';
+import { recordNativeCall } from './standIns/nativeCalls';
+import { network } from './standIns/network';
+import { secureStorage } from './standIns/secureStorage';
+
+/** Browser stand-ins for everything in services/createNativeServices.js. */
+export function createPreviewServices() {
+  return {
+    apiBaseUrl: process.env.EXPO_PUBLIC_API_URL,
+    appState,
+    asyncStorage,
+    backgroundSync: { registerTask: async () => {} },
+    createUuid: () => crypto.randomUUID(),
+    dateTimePicker,
+    fetch: (url, options) => fetch(url, options),
+    haptics: { notifySuccess: () => {} },
+    linking: {
+      dialNumber: async (phoneNumber) => recordNativeCall('dialNumber', phoneNumber),
+      openAppSettings: async () => recordNativeCall('openAppSettings'),
+    },
+    localization: { getLanguageTag: () => navigator.language },
+    network,
+    secureStorage,
+  };
+}

@@ -1,0 +1,41 @@
+import 'moment/locale/zh-cn';
+
+import moment from 'moment';
+
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../domain/time';
+
+function formatMoment(t, value, formatName) {
+  return value.locale(t('common.formats.momentLocale')).format(t(`common.formats.${formatName}`));
+}
+
+/** Formats a plain date. `formatName` is a key of `common.formats`. */
+export function formatDay(t, day, formatName = 'weekday') {
+  return formatMoment(t, moment.utc(day), formatName);
+}
+
+/** Formats an instant in this phone's time zone. */
+export function formatInstant(t, instant, formatName = 'dateTime') {
+  return formatMoment(t, moment(instant), formatName);
+}
+
+/** Formats the patient's local clock time at the entry. */
+export function formatEntryTime({ time, utcOffsetMinutes }) {
+  return new Date(Date.parse(time) + utcOffsetMinutes * MINUTE_MS).toISOString().slice(11, 16);
+}
+
+/** Formats the time since `instant`. Minutes are kept for hours, since insulin acts that long. */
+export function formatAge(t, instant, now) {
+  const ageMs = now - new Date(instant);
+  const hours = Math.floor(ageMs / HOUR_MS);
+  const minutes = Math.floor((ageMs % HOUR_MS) / MINUTE_MS);
+  if (ageMs < MINUTE_MS) return t('common.age.justNow');
+  if (hours === 0) return t('common.age.minutes', { minutes });
+  if (hours < 6 && minutes > 0) return t('common.age.hoursMinutes', { hours, minutes });
+  if (hours < 48) return t('common.age.hours', { hours });
+  return t('common.age.days', { days: Math.floor(ageMs / DAY_MS) });
+}
+
+/** Joins the truthy `details` into one caption. */
+export function joinDetails(details) {
+  return details.filter(Boolean).join(' · ');
+}

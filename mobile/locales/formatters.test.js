@@ -1,0 +1,25 @@
+import { formatAge, formatDay, formatEntryTime } from './formatters';
+import { createI18n } from './i18n';
+
+test.each([
+  ['en', 'Sun 1 Mar'],
+  ['zh-CN', '3月1日 周日'],
+])('formats a day in %s', (language, expected) => {
+  expect(formatDay(createI18n(language).t, '2026-03-01')).toBe(expected);
+});
+
+test('an entry shows the clock time of its own offset', () => {
+  expect(formatEntryTime({ time: '2026-01-04T19:00:00.000Z', utcOffsetMinutes: 480 })).toBe(
+    '03:00',
+  );
+});
+
+test.each([
+  [-2, 'just now'],
+  [4, '4 min ago'],
+  [115, '1 h 55 min ago'],
+  [430, '7 h ago'],
+  [4400, '3 days ago'],
+])('formats an age of %d minutes as %j', (minutes, expected) => {
+  expect(formatAge(createI18n('en').t, 0, new Date(minutes * 60_000))).toBe(expected);
+});

@@ -1,0 +1,20 @@
+import NetInfo from '@react-native-community/netinfo';
+
+import { network } from './network';
+
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+
+test.each([
+  [true, true],
+  [null, true],
+  [false, false],
+])('isConnected %j is reported as online: %j', (isConnected, expected) => {
+  const listener = jest.fn();
+  network.addConnectivityListener(listener);
+
+  NetInfo.addEventListener.mock.lastCall[0]({ isConnected });
+
+  expect(listener).toHaveBeenCalledWith(expected);
+});

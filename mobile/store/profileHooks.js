@@ -1,0 +1,7 @@
+import { useSelector } from 'react-redux';
+
+import { selectProfileById } from './sessionSlice';
+
+export function useProfile(profileId) {
+  return useSelector((state) => selectProfileById(state, profileId));
+}
