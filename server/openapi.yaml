@@ -727,6 +727,13 @@ components:
           type: string
         shareLogWithCareTeam:
           type: boolean
+        keepMealPhotos:
+          type: boolean
+        insulinConfirmationUnits:
+          type: number
+          format: double
+          maximum: 100
+          minimum: 0.5
     PatchedUserRequest:
       type: object
       properties:
@@ -797,6 +804,13 @@ components:
           type: string
         shareLogWithCareTeam:
           type: boolean
+        keepMealPhotos:
+          type: boolean
+        insulinConfirmationUnits:
+          type: number
+          format: double
+          maximum: 100
+          minimum: 0.5
         accessRole:
           enum:
           - owner
@@ -869,6 +883,13 @@ components:
           type: string
         shareLogWithCareTeam:
           type: boolean
+        keepMealPhotos:
+          type: boolean
+        insulinConfirmationUnits:
+          type: number
+          format: double
+          maximum: 100
+          minimum: 0.5
       required:
       - birthDate
       - diagnosisDate

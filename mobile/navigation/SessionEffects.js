@@ -2,7 +2,9 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { useReminderEffects } from '../screens/reminders/useReminderEffects';
 import { useServices } from '../store/dependencies';
+import { useFoodSync } from '../store/foods/useFoodSync';
 import { updateCurrentUser } from '../store/sessionThunks';
 import { selectIsOnline } from '../store/syncSlice';
 import { startAutomaticSync } from '../store/syncThunks';
@@ -31,5 +33,7 @@ function useLanguageUpload() {
 export function SessionEffects() {
   useAutomaticSync();
   useLanguageUpload();
+  useFoodSync();
+  useReminderEffects();
   return null;
 }

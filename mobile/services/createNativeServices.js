@@ -3,10 +3,13 @@ import { randomUUID } from 'expo-crypto';
 
 import { appState } from './appState';
 import { backgroundSync } from './backgroundSync';
+import { camera } from './camera';
 import { dateTimePicker } from './dateTimePicker';
 import { haptics } from './haptics';
+import { images } from './images';
 import { linking } from './linking';
 import { localization } from './localization';
+import { localNotifications } from './localNotifications';
 import { network } from './network';
 import { secureStorage } from './secureStorage';
 
@@ -16,12 +19,15 @@ export function createNativeServices() {
     appState,
     asyncStorage: AsyncStorage,
     backgroundSync,
+    camera,
     createUuid: randomUUID,
     dateTimePicker,
     fetch,
     haptics,
+    images,
     linking,
     localization,
+    localNotifications,
     network,
     secureStorage,
   };

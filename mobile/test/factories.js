@@ -26,6 +26,8 @@ export function buildProfile(overrides) {
     isGuardian: true,
     communityTag: 'none',
     shareLogWithCareTeam: false,
+    keepMealPhotos: true,
+    insulinConfirmationUnits: 15,
     accessRole: 'owner',
     authors: [{ id: TEST_USER.id, displayName: TEST_USER.displayName }],
     ...overrides,

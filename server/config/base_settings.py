@@ -21,6 +21,9 @@ INSTALLED_APPS = [
     "accounts",
     "profiles",
     "logbook",
+    "foods",
+    "recognition",
+    "nutrition_labels",
 ]
 
 MIDDLEWARE = [
@@ -45,6 +48,8 @@ THROTTLE_RATES = {
     "sign_in_code_per_phone": "5/hour",
     "sign_in_code_per_address": "30/hour",
     "sign_in_attempt_per_address": "120/hour",
+    "invitation_redemption": "10/hour",
+    "photo_recognition": "60/hour",
 }
 
 REST_FRAMEWORK: dict[str, Any] = {

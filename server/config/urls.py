@@ -5,4 +5,7 @@ urlpatterns: list[URLPattern | URLResolver] = [
     path("", include("accounts.urls")),
     path("", include("profiles.urls")),
     path("", include("logbook.urls")),
+    path("", include("foods.urls")),
+    path("", include("recognition.urls")),
+    path("", include("nutrition_labels.urls")),
 ]

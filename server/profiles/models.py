@@ -33,6 +33,10 @@ class PatientProfile(models.Model):
     is_guardian = models.BooleanField(default=False)
     community_tag = models.CharField(max_length=20, choices=CommunityTag, default=CommunityTag.NONE)
     share_log_with_care_team = models.BooleanField(default=False)
+    keep_meal_photos = models.BooleanField(default=True)
+    insulin_confirmation_units = models.DecimalField(
+        max_digits=4, decimal_places=1, default=Decimal("15")
+    )
     # The sync cursor. Only logbook.services writes it, while it holds this row's lock.
     log_revision = models.BigIntegerField(default=0)
     created_at = models.DateTimeField(auto_now_add=True)

@@ -24,6 +24,7 @@ class ProfileSerializer(serializers.ModelSerializer):
     # The lower limit is 3.3 mmol/L as whole mg/dL.
     target_low = MeasurementField("3.2778", "8", decimal_places=4)
     target_high = MeasurementField("6", "15", decimal_places=4)
+    insulin_confirmation_units = MeasurementField("0.5", "100", decimal_places=1, required=False)
     access_role = serializers.SerializerMethodField()
     authors = serializers.SerializerMethodField(help_text="Present and past members.")
 
@@ -42,6 +43,8 @@ class ProfileSerializer(serializers.ModelSerializer):
             "is_guardian",
             "community_tag",
             "share_log_with_care_team",
+            "keep_meal_photos",
+            "insulin_confirmation_units",
             "access_role",
             "authors",
         ]

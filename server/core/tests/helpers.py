@@ -1,9 +1,12 @@
 from collections.abc import Callable
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
+from io import BytesIO
 from threading import Barrier
 
+from django.core.files.uploadedfile import SimpleUploadedFile
 from django.db import connection
+from PIL import Image
 from rest_framework.test import APIClient
 from rest_framework_simplejwt.tokens import AccessToken
 
@@ -40,3 +43,9 @@ def run_concurrently(functions):
 
     with ThreadPoolExecutor(len(functions)) as executor:
         return list(executor.map(run_function, functions))
+
+
+def build_image_file(*, size=(64, 48), color="orange", **save_options):
+    buffer = BytesIO()
+    Image.new("RGB", size, color).save(buffer, "JPEG", **save_options)
+    return SimpleUploadedFile("photo.jpg", buffer.getvalue(), "image/jpeg")
