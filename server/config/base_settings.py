@@ -89,5 +89,8 @@ CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
     },
 }
 
+# The number of meal photos and labels that one server process recognizes at the same time.
+INFERENCE_CONCURRENCY = env.int("INFERENCE_CONCURRENCY", default=2)
+
 PHONE_DEFAULT_REGION = env.str("PHONE_DEFAULT_REGION", default="CN")
 EMERGENCY_PHONE = env.str("EMERGENCY_PHONE", default="120")
