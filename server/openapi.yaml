@@ -129,6 +129,129 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /custom-foods:
+    get:
+      operationId: customFoodsRetrieve
+      description: Lists the user's custom foods that changed after `cursor`, deleted
+        ones included.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: integer
+          maximum: 9007199254740992
+          minimum: 0
+          format: int64
+          default: 0
+      tags:
+      - custom-foods
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CustomFoodChanges'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: customFoodsCreate
+      description: Creates, edits or deletes a custom food, and returns its newest
+        version.
+      tags:
+      - custom-foods
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CustomFoodRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CustomFood'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /food-changes:
+    get:
+      operationId: foodChangesRetrieve
+      description: Lists the foods that admins changed after `cursor`. Unchanged seed
+        foods are left out.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: integer
+          maximum: 9007199254740992
+          minimum: 0
+          format: int64
+          default: 0
+      tags:
+      - food-changes
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FoodChanges'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /foods/{id}:
+    put:
+      operationId: foodsUpdate
+      description: Adds, edits, retires or restores a food of the shared library.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[a-z0-9-]{1,80}$
+        required: true
+      tags:
+      - foods
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FoodRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Food'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /health:
     get:
       operationId: healthRetrieve
@@ -363,6 +486,126 @@ components:
       required:
       - emergencyPhone
       - helplinePhone
+    CustomFood:
+      type: object
+      description: A user's private food. Nutrients are per `basis`, and an unknown
+        one is omitted.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 200
+        basis:
+          enum:
+          - per100g
+          - perServing
+          type: string
+        servingGrams:
+          type: number
+          format: double
+          maximum: 5000
+          minimum: 0.1
+        carbsG:
+          type: number
+          format: double
+          maximum: 500
+          minimum: 0
+        fibreG:
+          type: number
+          format: double
+          maximum: 500
+          minimum: 0
+        proteinG:
+          type: number
+          format: double
+          maximum: 500
+          minimum: 0
+        fatG:
+          type: number
+          format: double
+          maximum: 500
+          minimum: 0
+        updatedAt:
+          type: string
+          format: date-time
+        deleted:
+          type: boolean
+      required:
+      - basis
+      - carbsG
+      - id
+      - name
+      - updatedAt
+    CustomFoodChanges:
+      type: object
+      properties:
+        cursor:
+          type: integer
+        hasMore:
+          type: boolean
+        changes:
+          type: array
+          items:
+            $ref: '#/components/schemas/CustomFood'
+      required:
+      - changes
+      - cursor
+      - hasMore
+    CustomFoodRequest:
+      type: object
+      description: A user's private food. Nutrients are per `basis`, and an unknown
+        one is omitted.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        basis:
+          enum:
+          - per100g
+          - perServing
+          type: string
+        servingGrams:
+          type: number
+          format: double
+          maximum: 5000
+          minimum: 0.1
+        carbsG:
+          type: number
+          format: double
+          maximum: 500
+          minimum: 0
+        fibreG:
+          type: number
+          format: double
+          maximum: 500
+          minimum: 0
+        proteinG:
+          type: number
+          format: double
+          maximum: 500
+          minimum: 0
+        fatG:
+          type: number
+          format: double
+          maximum: 500
+          minimum: 0
+        updatedAt:
+          type: string
+          format: date-time
+        deleted:
+          type: boolean
+      required:
+      - basis
+      - carbsG
+      - id
+      - name
+      - updatedAt
     EntryAuthor:
       type: object
       properties:
@@ -413,6 +656,207 @@ components:
       required:
       - code
       - message
+    Food:
+      type: object
+      description: A food of the shared library. An unknown nutrient is omitted.
+      properties:
+        id:
+          type: string
+          readOnly: true
+        name:
+          type: string
+          maxLength: 200
+        nameZh:
+          type: string
+          maxLength: 200
+        aliases:
+          type: array
+          items:
+            type: string
+            maxLength: 200
+          maxItems: 40
+        carbsPer100g:
+          type: number
+          format: double
+          maximum: 100
+          minimum: 0
+        fibrePer100g:
+          type: number
+          format: double
+          maximum: 100
+          minimum: 0
+        proteinPer100g:
+          type: number
+          format: double
+          maximum: 100
+          minimum: 0
+        fatPer100g:
+          type: number
+          format: double
+          maximum: 100
+          minimum: 0
+        category:
+          enum:
+          - grains
+          - bread
+          - dishes
+          - takeaway
+          - meat
+          - dairy
+          - vegetables
+          - fruit
+          - legumesNuts
+          - snacks
+          - sweets
+          - drinks
+          - condiments
+          - lowTreatments
+          - other
+          type: string
+        state:
+          enum:
+          - raw
+          - dry
+          - cooked
+          - asEaten
+          type: string
+        source:
+          enum:
+          - usda
+          - tfda
+          - sg
+          - cofid
+          - mext
+          - recipe
+          - admin
+          type: string
+          readOnly: true
+        fibreConvention:
+          enum:
+          - included
+          - excluded
+          - unspecified
+          type: string
+        portions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Portion'
+          maxItems: 8
+        recipe:
+          type: array
+          items:
+            $ref: '#/components/schemas/Ingredient'
+          readOnly: true
+        retired:
+          type: boolean
+      required:
+      - carbsPer100g
+      - category
+      - fibreConvention
+      - id
+      - name
+      - portions
+      - recipe
+      - source
+      - state
+    FoodChanges:
+      type: object
+      properties:
+        cursor:
+          type: integer
+        hasMore:
+          type: boolean
+        changes:
+          type: array
+          items:
+            $ref: '#/components/schemas/Food'
+      required:
+      - changes
+      - cursor
+      - hasMore
+    FoodRequest:
+      type: object
+      description: A food of the shared library. An unknown nutrient is omitted.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        nameZh:
+          type: string
+          maxLength: 200
+        aliases:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 200
+          maxItems: 40
+        carbsPer100g:
+          type: number
+          format: double
+          maximum: 100
+          minimum: 0
+        fibrePer100g:
+          type: number
+          format: double
+          maximum: 100
+          minimum: 0
+        proteinPer100g:
+          type: number
+          format: double
+          maximum: 100
+          minimum: 0
+        fatPer100g:
+          type: number
+          format: double
+          maximum: 100
+          minimum: 0
+        category:
+          enum:
+          - grains
+          - bread
+          - dishes
+          - takeaway
+          - meat
+          - dairy
+          - vegetables
+          - fruit
+          - legumesNuts
+          - snacks
+          - sweets
+          - drinks
+          - condiments
+          - lowTreatments
+          - other
+          type: string
+        state:
+          enum:
+          - raw
+          - dry
+          - cooked
+          - asEaten
+          type: string
+        fibreConvention:
+          enum:
+          - included
+          - excluded
+          - unspecified
+          type: string
+        portions:
+          type: array
+          items:
+            $ref: '#/components/schemas/PortionRequest'
+          maxItems: 8
+        retired:
+          type: boolean
+      required:
+      - carbsPer100g
+      - category
+      - fibreConvention
+      - name
+      - portions
+      - state
     Health:
       type: object
       properties:
@@ -420,6 +864,37 @@ components:
           type: boolean
       required:
       - healthy
+    Ingredient:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 200
+        nameZh:
+          type: string
+          maxLength: 200
+        grams:
+          type: number
+          format: double
+      required:
+      - grams
+      - name
+    IngredientRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        nameZh:
+          type: string
+          maxLength: 200
+        grams:
+          type: number
+          format: double
+      required:
+      - grams
+      - name
     LogEntry:
       type: object
       description: A field without a value is omitted.
@@ -753,6 +1228,47 @@ components:
           maxLength: 40
       required:
       - phone
+    Portion:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 200
+        nameZh:
+          type: string
+          maxLength: 200
+        grams:
+          type: number
+          format: double
+          maximum: 5000
+          minimum: 0.1
+        isApproximate:
+          type: boolean
+      required:
+      - grams
+      - isApproximate
+      - name
+    PortionRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        nameZh:
+          type: string
+          maxLength: 200
+        grams:
+          type: number
+          format: double
+          maximum: 5000
+          minimum: 0.1
+        isApproximate:
+          type: boolean
+      required:
+      - grams
+      - isApproximate
+      - name
     Profile:
       type: object
       properties:

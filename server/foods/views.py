@@ -1,0 +1,56 @@
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from accounts.permissions import IsAdmin
+from core.requests import get_user, validate_body
+from foods.models import Food
+from foods.serializers import (
+    CustomFoodChangesSerializer,
+    CustomFoodSerializer,
+    FoodChangesSerializer,
+    FoodCursorSerializer,
+    FoodSerializer,
+)
+from foods.services import list_changes, save_custom_food, save_library_food
+
+
+def parse_cursor(request: Request) -> int:
+    serializer = FoodCursorSerializer(data=request.query_params)
+    serializer.is_valid(raise_exception=True)
+    return serializer.validated_data["cursor"]
+
+
+class FoodView(APIView):
+    permission_classes = [IsAdmin]
+
+    @extend_schema(request=FoodSerializer, responses=FoodSerializer)
+    def put(self, request: Request, id: str) -> Response:
+        """Adds, edits, retires or restores a food of the shared library."""
+        food = save_library_food(food_id=id, fields=validate_body(request, FoodSerializer))
+        return Response(FoodSerializer(food).data)
+
+
+class FoodChangesView(APIView):
+    @extend_schema(parameters=[FoodCursorSerializer], responses=FoodChangesSerializer)
+    def get(self, request: Request) -> Response:
+        """Lists the foods that admins changed after `cursor`. Unchanged seed foods are left out."""
+        page = list_changes(foods=Food.objects.all(), cursor=parse_cursor(request))
+        return Response(FoodChangesSerializer(page).data)
+
+
+class CustomFoodsView(APIView):
+    @extend_schema(parameters=[FoodCursorSerializer], responses=CustomFoodChangesSerializer)
+    def get(self, request: Request) -> Response:
+        """Lists the user's custom foods that changed after `cursor`, deleted ones included."""
+        foods = get_user(request).custom_foods.all()
+        page = list_changes(foods=foods, cursor=parse_cursor(request))
+        return Response(CustomFoodChangesSerializer(page).data)
+
+    @extend_schema(request=CustomFoodSerializer, responses=CustomFoodSerializer)
+    def post(self, request: Request) -> Response:
+        """Creates, edits or deletes a custom food, and returns its newest version."""
+        fields = validate_body(request, CustomFoodSerializer)
+        food = save_custom_food(owner_user=get_user(request), fields=fields)
+        return Response(CustomFoodSerializer(food).data)
