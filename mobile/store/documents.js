@@ -17,6 +17,11 @@ const documentsApi = baseApi.enhanceEndpoints({ addTagTypes: ['Document'] }).inj
   }),
 });
 
+export function readDocument(definition) {
+  return (dispatch, getState, { documentRepository }) =>
+    documentRepository.readDocument(selectUserId(getState()), definition);
+}
+
 /** Stores and returns `computeValue(currentValue)` for the signed-in account. */
 export function updateDocument(definition, computeValue) {
   return async (dispatch, getState, { documentRepository }) => {

@@ -1,0 +1,39 @@
+import { joinDetails } from './formatters';
+import { hasKnownWeight } from '../domain/foods/portions';
+import { formatDecimal } from '../domain/numbers';
+
+/** Returns the name of a food or an ingredient, in English if it has none in `language`. */
+export function formatFoodName(language, { name, nameZh }) {
+  return (language === 'zh-CN' && nameZh) || name;
+}
+
+export function formatPortionName(language, portion) {
+  const name = formatFoodName(language, portion);
+  return name.charAt(0).toUpperCase() + name.slice(1);
+}
+
+export function formatGrams(t, grams) {
+  return t('foods.grams', { grams: formatDecimal(grams, 2) });
+}
+
+/** Formats a portion with its weight, such as "Small bowl · about 150 g". */
+export function formatPortion(t, language, portion) {
+  const weight = portion.grams === undefined ? null : formatGrams(t, portion.grams);
+  return joinDetails([
+    formatPortionName(language, portion),
+    portion.isApproximate ? t('foods.approximate', { weight }) : weight,
+  ]);
+}
+
+/** Formats an amount as "1.5 × small bowl" or "120 g". */
+export function formatAmount(t, language, { portion, quantity }) {
+  if (portion === null) return formatGrams(t, quantity);
+  return t('foods.portionQuantity', { quantity, portion: formatFoodName(language, portion) });
+}
+
+/** Returns `{ value, basis }`: the food's carbs, and "per 100 g" or "per serving". */
+export function formatCarbDensity(t, food) {
+  return hasKnownWeight(food)
+    ? { value: formatDecimal(food.carbsPer100g, 1), basis: t('foods.per100g') }
+    : { value: formatDecimal(food.serving.carbsG, 1), basis: t('foods.perServing') };
+}
