@@ -85,7 +85,7 @@ module.exports = defineConfig([
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
   },
   {
-    files: ['**/*.config.js', '**/*.mjs', 'benchmarks/**', 'e2e/**', 'scripts/**'],
+    files: ['**/*.config.js', '**/*.mjs', 'benchmarks/**', 'catalog/**', 'e2e/**', 'scripts/**'],
     languageOptions: { globals: globals.node },
   },
 ]);
