@@ -317,6 +317,96 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /photo-carbs:
+    post:
+      operationId: photoCarbsCreate
+      description: Estimates the foods in a meal photo, for the user to review.
+      tags:
+      - photo-carbs
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/MealPhotoRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PhotoCarbs'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /photo-carbs/{id}/confirm:
+    post:
+      operationId: photoCarbsConfirmCreate
+      description: Stores the reviewed items. A repeated request replaces them.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - photo-carbs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ConfirmationRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PhotoEstimate'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /photo-carbs/{id}/image:
+    get:
+      operationId: photoCarbsImageRetrieve
+      description: Returns a meal photo to the profile's owner or an invited caregiver.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - photo-carbs
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /profiles:
     get:
       operationId: profilesList
@@ -486,6 +576,27 @@ components:
       required:
       - emergencyPhone
       - helplinePhone
+    CarbsRange:
+      type: object
+      properties:
+        lowG:
+          type: integer
+        highG:
+          type: integer
+      required:
+      - highG
+      - lowG
+    ConfirmationRequest:
+      type: object
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/MealItemRequest'
+          maxItems: 50
+          minItems: 1
+      required:
+      - items
     CustomFood:
       type: object
       description: A user's private food. Nutrients are per `basis`, and an unknown
@@ -656,6 +767,34 @@ components:
       required:
       - code
       - message
+    EstimatedItem:
+      type: object
+      properties:
+        foodId:
+          type: string
+        name:
+          type: string
+          description: In the user's language.
+        carbsPer100g:
+          type: number
+          format: double
+        grams:
+          type: integer
+        carbsG:
+          type: number
+          format: double
+        alternatives:
+          type: array
+          items:
+            $ref: '#/components/schemas/FoodCandidate'
+          description: Most likely first.
+      required:
+      - alternatives
+      - carbsG
+      - carbsPer100g
+      - foodId
+      - grams
+      - name
     Food:
       type: object
       description: A food of the shared library. An unknown nutrient is omitted.
@@ -759,6 +898,21 @@ components:
       - recipe
       - source
       - state
+    FoodCandidate:
+      type: object
+      properties:
+        foodId:
+          type: string
+        name:
+          type: string
+          description: In the user's language.
+        carbsPer100g:
+          type: number
+          format: double
+      required:
+      - carbsPer100g
+      - foodId
+      - name
     FoodChanges:
       type: object
       properties:
@@ -1154,6 +1308,19 @@ components:
       required:
       - carbsG
       - name
+    MealPhotoRequest:
+      type: object
+      properties:
+        profileId:
+          type: string
+          format: uuid
+        image:
+          type: string
+          format: binary
+          writeOnly: true
+      required:
+      - image
+      - profileId
     PatchedProfileRequest:
       type: object
       properties:
@@ -1228,6 +1395,65 @@ components:
           maxLength: 40
       required:
       - phone
+    PhotoCarbs:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null if the photo shows no food.
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/EstimatedItem'
+        carbsRange:
+          allOf:
+          - $ref: '#/components/schemas/CarbsRange'
+          nullable: true
+          description: The likely total.
+        repeatMeal:
+          allOf:
+          - $ref: '#/components/schemas/PhotoEstimate'
+          nullable: true
+          description: The profile's confirmed meal that this photo closely matches.
+      required:
+      - carbsRange
+      - id
+      - items
+      - repeatMeal
+    PhotoEstimate:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        profileId:
+          type: string
+          format: uuid
+          readOnly: true
+        imagePath:
+          type: string
+          nullable: true
+          readOnly: true
+          description: Null if the photo is not kept.
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/MealItem'
+        confirmed:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - createdAt
+      - id
+      - imagePath
+      - items
+      - profileId
     Portion:
       type: object
       properties:

@@ -87,8 +87,15 @@ CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
         "task": "accounts.tasks.delete_expired_credentials",
         "schedule": crontab(hour=19, minute=0),
     },
+    "delete_expired_photos": {
+        "task": "recognition.tasks.delete_expired_photos",
+        "schedule": crontab(hour=19, minute=15),
+    },
 }
 
+CARB_RECOGNIZER = env.str(
+    "CARB_RECOGNIZER", default="recognition.onnx_recognizer.OnnxCarbRecognizer"
+)
 # The number of meal photos and labels that one server process recognizes at the same time.
 INFERENCE_CONCURRENCY = env.int("INFERENCE_CONCURRENCY", default=2)
 

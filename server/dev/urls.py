@@ -1,9 +1,12 @@
 from django.urls import include, path
 
-from dev.views import LatestSmsView, SessionView
+from dev.fake_recognizers import FailingRecognizer
+from dev.views import FakePhotoCarbsView, LatestSmsView, SessionView
 
 urlpatterns = [
     path("", include("config.urls")),
     path("dev/sms", LatestSmsView.as_view()),
     path("dev/sessions", SessionView.as_view()),
+    path("dev/photo-carbs/fixed", FakePhotoCarbsView.as_view()),
+    path("dev/photo-carbs/failing", FakePhotoCarbsView.as_view(recognizer=FailingRecognizer())),
 ]

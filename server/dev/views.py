@@ -10,7 +10,10 @@ from accounts.models import User
 from accounts.serializers import PhoneSerializer, SessionSerializer
 from accounts.tokens import create_token_pair
 from core.requests import validate_body
+from dev.fake_recognizers import FixedItemsRecognizer
 from dev.fake_sms import find_latest_message
+from recognition.recognizer import CarbRecognizer
+from recognition.views import PhotoCarbsView
 
 
 class IsLoopbackClient(BasePermission):
@@ -37,3 +40,12 @@ class SessionView(DevelopmentView):
         phone = validate_body(request, PhoneSerializer)["phone"]
         user, _ = User.objects.get_or_create(phone=phone, defaults=request.data.get("user"))
         return Response(SessionSerializer({"tokens": create_token_pair(user), "user": user}).data)
+
+
+class FakePhotoCarbsView(PhotoCarbsView):
+    """POST /photo-carbs with a fake recognizer. An end-to-end test redirects its requests here."""
+
+    recognizer: CarbRecognizer = FixedItemsRecognizer()
+
+    def get_recognizer(self) -> CarbRecognizer:
+        return self.recognizer
