@@ -7,10 +7,24 @@ import { useTheme } from './ThemeProvider';
 import { Touchable } from './Touchable';
 import { RADIUS, SPACING } from '../constants/theme';
 
-/** A single choice among `options` of `{ value, label, icon }`, as a grid of tiles that wraps. */
-export function TileGroup({ label, options, value, onChange, minTileWidth = 80 }) {
+const MIN_COLUMN_WIDTH = 90;
+const MIN_COMPACT_COLUMN_WIDTH = 54;
+
+/** Returns the most columns that fit and leave no row short. */
+function countColumns(tileCount, maxColumnCount) {
+  let columnCount = Math.max(1, Math.floor(maxColumnCount));
+  while (tileCount % columnCount !== 0) columnCount -= 1;
+  return columnCount;
+}
+
+/** A single choice among `options` of `{ value, label, icon }`, as a grid of equal tiles. */
+export function TileGroup({ label, options, value, onChange, isCompact }) {
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const minColumnWidth = (isCompact ? MIN_COMPACT_COLUMN_WIDTH : MIN_COLUMN_WIDTH) * fontScale;
+  const columnCount = countColumns(options.length, (width - 2 * SPACING.lg) / minColumnWidth);
+  // With the gaps, one more tile does not fit in the row; flexGrow then shares out the remainder.
+  const flexBasis = `${100 / (columnCount + 1)}%`;
   return (
     <Row role="radiogroup" aria-label={label} align="stretch" wrap style={styles.group}>
       {options.map((option) => {
@@ -24,10 +38,10 @@ export function TileGroup({ label, options, value, onChange, minTileWidth = 80 }
             aria-checked={isSelected}
             aria-label={option.label}
             onPress={() => onChange(option.value)}
-            style={[styles.tile, { backgroundColor, flexBasis: minTileWidth * fontScale }]}
+            style={[styles.tile, { backgroundColor, flexBasis }]}
           >
             <Icon name={option.icon} color={color} />
-            <Text variant="label" color={color} align="center">
+            <Text variant={isCompact ? 'small' : 'label'} color={color} align="center">
               {option.label}
             </Text>
           </Touchable>

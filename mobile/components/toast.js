@@ -61,13 +61,14 @@ function showToast(type, message, action) {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-/** `showSuccess(message, { label, onPress }?)` and `showError(error)`. */
+/** `showSuccess(message, { label, onPress }?)`, `showError(error)` and `hideToast()`. */
 export function useToast() {
   const { t } = useTranslation();
   return useMemo(
     () => ({
       showSuccess: (message, action) => showToast('success', message, action),
       showError: (error) => showToast('error', getErrorMessage(t, error)),
+      hideToast: () => Toast.hide(),
     }),
     [t],
   );

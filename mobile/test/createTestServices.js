@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { MemoryNotifications } from './memoryNotifications';
 import { MemoryStorage } from './memoryStorage';
 
 const addNoListener = () => () => {};
@@ -26,6 +27,7 @@ export function createTestServices(server, overrides) {
     haptics: { notifySuccess: jest.fn() },
     linking: { dialNumber: jest.fn().mockResolvedValue(), openAppSettings: jest.fn() },
     localization: { getLanguageTag: () => 'en-GB' },
+    localNotifications: new MemoryNotifications(),
     network: { addConnectivityListener: addNoListener },
     secureStorage: createSecureStorage(),
     ...overrides,

@@ -1,93 +1,90 @@
 import { lazy, mixed, object, string } from 'yup';
 
-import { createDecimalSchema } from '../../components/form/decimalSchema';
-import { convertToMmol, formatGlucose } from '../../domain/glucose/units';
+import { createDecimalSchema, findDecimalError } from '../../components/form/decimalSchema';
 import {
   CARBS_LIMITS,
   EXERCISE_LIMITS,
   GLUCOSE_LIMITS,
   INSULIN_LIMITS,
+  KETONES_LIMITS,
   MAX_FUTURE_OFFSET_MS,
   MAX_NOTE_LENGTH,
 } from '../../domain/limits';
-import { parseDecimal } from '../../domain/numbers';
-import { createEntryTime, MINUTE_MS } from '../../domain/time';
 
-const VALUE_FIELD_BY_TYPE = {
-  glucose: 'glucoseMmol',
-  insulin: 'insulinUnits',
-  carbs: 'carbsG',
-  exercise: 'exerciseMin',
+/**
+ * Each entry type has its own field, named after it, so a number never moves between types.
+ * `when` is `{ minutesAgo }`, resolved at save, or a fixed `{ time, utcOffsetMinutes }`.
+ * `mealTag` stays empty until the user chooses one. A form also has `unit`, the glucose unit when it
+ * opened: a later change to the profile must not reinterpret typed digits.
+ */
+export const EMPTY_VALUES = {
+  glucose: '',
+  insulin: '',
+  carbs: '',
+  exercise: '',
+  ketones: '',
+  note: '',
+  deviceLimit: '',
+  insulinKind: '',
+  meal: null,
+  when: { minutesAgo: 0 },
+  mealTag: '',
 };
 
-/** Returns the `limits` and the translated `unit` of an entry type's value. */
-export function getValueRules(t, type, profile) {
+export const DETAIL_FIELD_BY_TYPE = {
+  glucose: 'deviceLimit',
+  insulin: 'insulinKind',
+  carbs: 'meal',
+};
+
+/** Returns the `limits` and the translated `unit` of an entry type's number. */
+export function getValueRules(t, type, glucoseUnit) {
   return {
-    glucose: { limits: GLUCOSE_LIMITS[profile.unit], unit: t(`common.units.${profile.unit}`) },
+    glucose: { limits: GLUCOSE_LIMITS[glucoseUnit], unit: t(`common.units.${glucoseUnit}`) },
     insulin: { limits: INSULIN_LIMITS, unit: t('common.units.insulin_other') },
     carbs: { limits: CARBS_LIMITS, unit: t('common.units.grams') },
     exercise: { limits: EXERCISE_LIMITS, unit: t('common.units.minutes') },
+    ketones: { limits: KETONES_LIMITS, unit: t('common.units.mmolL') },
   }[type];
 }
 
-/** `when` is `{ minutesAgo }`, resolved at save, or a fixed `{ time, utcOffsetMinutes }`. */
-export function createNewEntryValues(type) {
-  return { type, value: '', insulinKind: '', when: { minutesAgo: 0 }, mealTag: 'other', note: '' };
+export function hasInput(values, type) {
+  return Boolean(values[type].trim() || values[DETAIL_FIELD_BY_TYPE[type]]);
 }
 
-export function convertToFormValues(entry, profile) {
-  const { type, time, utcOffsetMinutes, mealTag, insulinKind = '', note = '' } = entry;
-  const value =
-    type === 'glucose'
-      ? formatGlucose(entry.glucoseMmol, profile.unit)
-      : String(entry[VALUE_FIELD_BY_TYPE[type]] ?? '');
-  return { type, value, insulinKind, when: { time, utcOffsetMinutes }, mealTag, note };
+function needsNumber(values, type) {
+  return type !== 'note' && !(type === 'glucose' && values.deviceLimit);
 }
 
-function isAllowedTime({ time }) {
-  return !time || Date.parse(time) <= Date.now() + MAX_FUTURE_OFFSET_MS;
+export function hasValidValue(t, values, type) {
+  if (!needsNumber(values, type)) return hasInput(values, type);
+  return !findDecimalError(t, values[type], getValueRules(t, type, values.unit));
 }
 
-export function createEntrySchema(t, profile) {
+/** Returns the visible `types` that have input, or the first one if none has. */
+export function listTypesToSave(values, types) {
+  const filledTypes = types.filter((type) => hasInput(values, type));
+  return filledTypes.length > 0 ? filledTypes : types.slice(0, 1);
+}
+
+export function createEntrySchema(t, types) {
+  const isAllowedTime = ({ time }) =>
+    !time || Date.parse(time) <= Date.now() + MAX_FUTURE_OFFSET_MS;
   const note = string()
     .trim()
     .max(MAX_NOTE_LENGTH, t('common.validation.maxLength', { max: MAX_NOTE_LENGTH }));
-  return lazy(({ type }) =>
-    object({
-      value: type === 'note' ? string() : createDecimalSchema(t, getValueRules(t, type, profile)),
-      insulinKind: type === 'insulin' ? string().required(t('common.validation.choose')) : string(),
+  return lazy((values) => {
+    const savedTypes = listTypesToSave(values, types);
+    const numberFields = savedTypes
+      .filter((type) => needsNumber(values, type))
+      .map((type) => [type, createDecimalSchema(t, getValueRules(t, type, values.unit))]);
+    return object({
+      ...Object.fromEntries(numberFields),
+      insulinKind: savedTypes.includes('insulin')
+        ? string().required(t('common.validation.choose'))
+        : string(),
       when: mixed().test('past', t('entry.time.future'), isAllowedTime),
-      note: type === 'note' ? note.required(t('common.validation.required')) : note,
-    }),
-  );
-}
-
-function convertValue({ type, value }, profile) {
-  if (type === 'note') return {};
-  const number = parseDecimal(value);
-  if (type !== 'glucose') return { [VALUE_FIELD_BY_TYPE[type]]: number };
-  return { glucoseMmol: convertToMmol(number, profile.unit), deviceLimitExceeded: undefined };
-}
-
-function convertDetails({ insulinKind, when, mealTag, note }) {
-  const time = when.time
-    ? when
-    : createEntryTime(new Date(Date.now() - when.minutesAgo * MINUTE_MS));
-  return { ...time, mealTag, insulinKind: insulinKind || undefined, note: note || undefined };
-}
-
-export function convertToNewEntry(values, profile) {
-  return {
-    type: values.type,
-    source: 'manual',
-    readingKind: values.type === 'glucose' ? 'meter' : undefined,
-    ...convertValue(values, profile),
-    ...convertDetails(values),
-  };
-}
-
-/** An untouched value is left out, so that display rounding never changes the stored one. */
-export function convertToEntryChanges(values, entry, profile) {
-  const isValueEdited = values.value !== convertToFormValues(entry, profile).value;
-  return { ...(isValueEdited && convertValue(values, profile)), ...convertDetails(values) };
+      note: savedTypes.includes('note') ? note.required(t('common.validation.required')) : note,
+    });
+  });
 }

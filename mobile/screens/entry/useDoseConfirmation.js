@@ -1,0 +1,29 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDialogs } from '../../components/dialogs/DialogProvider';
+import { formatInsulinQuantity } from '../../locales/entryFormatters';
+
+/**
+ * Returns `confirmDose(insulinUnits?)`, which resolves to whether saving may continue. It asks about
+ * an amount above the profile's threshold, and not again once that amount is confirmed.
+ */
+export function useDoseConfirmation({ name, insulinConfirmationUnits: threshold }) {
+  const { t } = useTranslation();
+  const { confirmAction } = useDialogs();
+  const confirmedUnitsRef = useRef(null);
+
+  return async function confirmDose(insulinUnits = 0) {
+    if (insulinUnits <= threshold || insulinUnits === confirmedUnitsRef.current) return true;
+    const quantity = formatInsulinQuantity(t, insulinUnits);
+    const isConfirmed = await confirmAction({
+      title: t('entry.largeDose.title', quantity),
+      message: t('entry.largeDose.message', { name, threshold }),
+      confirmLabel: t('entry.largeDose.confirm', quantity),
+      cancelLabel: t('entry.largeDose.cancel'),
+      tone: 'insulin',
+    });
+    if (isConfirmed) confirmedUnitsRef.current = insulinUnits;
+    return isConfirmed;
+  };
+}

@@ -1,0 +1,78 @@
+import { Mutex } from 'async-mutex';
+
+import { canEditLog } from '../../domain/profiles';
+import { getReminderDayRange, getReminderEntryType, listReminders } from '../../domain/reminders';
+import { getReminderSettings } from '../../store/reminderSettings';
+
+const ID_PREFIX = 'reminder:';
+// iOS truncates a time to whole seconds and rejects one that has passed.
+const MIN_LEAD_TIME_MS = 2000;
+
+/** The text can appear on a locked phone, so it has no value and does not mention a low. */
+function createNotification(t, profile, { kind, time, dailyTime }) {
+  const params = { profileId: profile.id, type: getReminderEntryType(kind) };
+  return {
+    id: `${ID_PREFIX}${profile.id}:${kind}:${time ?? dailyTime}`,
+    title: t(`reminders.notification.titles.${kind}`),
+    body: t('reminders.notification.body', { name: profile.name }),
+    route: { name: 'AddEntry', params },
+    isTimeSensitive: true,
+    time,
+    dailyTime,
+  };
+}
+
+/** Keeps one account's reminders scheduled on the phone. Its operations are serialised. */
+export class ReminderScheduler {
+  constructor({ localNotifications, logRepositories, userId }) {
+    this.localNotifications = localNotifications;
+    this.logRepositories = logRepositories;
+    this.userId = userId;
+    this.mutex = new Mutex();
+  }
+
+  /** Cancels the reminders that no longer apply and, if `isPermitted`, schedules the others. */
+  reconcileReminders({ t, profiles, settingsByProfileId, isPermitted }) {
+    const { localNotifications } = this;
+    return this.mutex.runExclusive(async () => {
+      await localNotifications.configure({ channelName: t('reminders.title') });
+      const notifications = [];
+      for (const profile of profiles.filter(canEditLog)) {
+        const settings = getReminderSettings(settingsByProfileId, profile.id);
+        const reminders = await this.loadReminders(profile.id, settings);
+        notifications.push(
+          ...reminders.map((reminder) => createNotification(t, profile, reminder)),
+        );
+      }
+
+      const currentIds = notifications.map(({ id }) => id);
+      for (const id of await localNotifications.listScheduledIds()) {
+        const isObsolete = id.startsWith(ID_PREFIX) && !currentIds.includes(id);
+        if (isObsolete) await localNotifications.cancelNotification(id);
+      }
+
+      // One that is already due is left alone: Android may still be about to deliver it.
+      for (const notification of isPermitted ? notifications : []) {
+        const isDue =
+          notification.time && Date.parse(notification.time) < Date.now() + MIN_LEAD_TIME_MS;
+        if (!isDue) await localNotifications.scheduleNotification(notification);
+      }
+    });
+  }
+
+  /** Cancels every local notification, not only reminders: all of them belong to the account. */
+  cancelAllNotifications() {
+    return this.mutex.runExclusive(() => this.localNotifications.cancelAllNotifications());
+  }
+
+  async loadReminders(profileId, settings) {
+    const { userId } = this;
+    const repository = this.logRepositories.getRepository(userId, profileId);
+    const needsLog =
+      settings.afterMealMinutes > 0 || Object.values(settings.rechecks).some(Boolean);
+    const entries = needsLog
+      ? await repository.listEntries(...getReminderDayRange(new Date()))
+      : [];
+    return listReminders({ settings, entries, userId });
+  }
+}
