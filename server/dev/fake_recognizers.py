@@ -12,12 +12,12 @@ class FixedItemsRecognizer:
     def recognize_meal(self, image: Image.Image) -> Recognition:
         return Recognition(
             items=[
-                RecognizedItem("white-rice", 150, ["egg-fried-rice", "brown-rice"]),
-                RecognizedItem("broccoli", 80, []),
-                RecognizedItem("chicken-breast", 90, []),
+                RecognizedItem("white-rice-cooked", 150, ["egg-fried-rice", "sticky-rice-cooked"]),
+                RecognizedItem("broccoli-cooked", 80, []),
+                RecognizedItem("chicken-breast-cooked", 90, []),
             ],
             carbs_range_g=(20, 85),
-            main_food_ids=["white-rice"],
+            main_food_ids=["white-rice-cooked"],
             embedding=[1, 0],
         )
 
