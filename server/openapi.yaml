@@ -219,6 +219,32 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
   /foods/{id}:
+    get:
+      operationId: foodsRetrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          pattern: ^[a-z0-9-]{1,80}$
+        required: true
+      tags:
+      - foods
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Food'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
     put:
       operationId: foodsUpdate
       description: Adds, edits, retires or restores a food of the shared library.
@@ -1466,7 +1492,7 @@ components:
         grams:
           type: number
           format: double
-          maximum: 5000
+          maximum: 10000
           minimum: 0.1
         isApproximate:
           type: boolean
@@ -1487,7 +1513,7 @@ components:
         grams:
           type: number
           format: double
-          maximum: 5000
+          maximum: 10000
           minimum: 0.1
         isApproximate:
           type: boolean

@@ -25,7 +25,7 @@ class IngredientSerializer(serializers.Serializer):
 class PortionSerializer(serializers.Serializer):
     name = serializers.CharField(max_length=200)
     name_zh = serializers.CharField(max_length=200, allow_blank=True, required=False)
-    grams = MeasurementField("0.1", "5000", decimal_places=2)
+    grams = MeasurementField("0.1", "10000", decimal_places=2)
     is_approximate = serializers.BooleanField()
 
     def validate_grams(self, grams: Any) -> float:

@@ -28,16 +28,10 @@ def list_changes(*, foods: QuerySet[Any], cursor: int) -> ChangePage:
     )
 
 
-def lock_revision_counter() -> FoodRevisionCounter:
-    """Blocks other changes to the shared library until the current transaction ends."""
-    counter, _ = FoodRevisionCounter.objects.select_for_update().get_or_create(id=1)
-    return counter
-
-
 @transaction.atomic
 def save_library_food(*, food_id: str, fields: dict[str, Any]) -> Food:
     """Creates or replaces a food. It keeps its source only while its nutrients are unchanged."""
-    counter = lock_revision_counter()
+    counter, _ = FoodRevisionCounter.objects.select_for_update().get_or_create(id=1)
     counter.value += 1
     counter.save()
 

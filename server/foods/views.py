@@ -1,3 +1,4 @@
+from django.shortcuts import get_object_or_404
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -24,6 +25,10 @@ def parse_cursor(request: Request) -> int:
 
 class FoodView(APIView):
     permission_classes = [IsAdmin]
+
+    @extend_schema(responses=FoodSerializer)
+    def get(self, request: Request, id: str) -> Response:
+        return Response(FoodSerializer(get_object_or_404(Food, id=id)).data)
 
     @extend_schema(request=FoodSerializer, responses=FoodSerializer)
     def put(self, request: Request, id: str) -> Response:

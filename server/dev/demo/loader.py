@@ -1,3 +1,4 @@
+from django.core.management import call_command
 from django.db import transaction
 
 from accounts.models import User
@@ -7,7 +8,8 @@ from dev.demo.logbook import create_demo_logs
 
 @transaction.atomic
 def load_demo_data() -> None:
-    """Loads the fictional demo data, if the database has no users."""
+    """Loads the food seed, and the fictional demo data if the database has no users."""
+    call_command("load_food_seed")
     if User.objects.exists():
         return
     accounts = create_demo_accounts()

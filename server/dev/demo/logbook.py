@@ -10,6 +10,7 @@ from django.utils import timezone
 from accounts.models import User
 from dev.demo.accounts import DemoAccounts
 from dev.demo.glucose_simulation import Meal, generate_meals, generate_trace
+from dev.demo.meal_items import build_meal_items
 from logbook.services import EntryFields, upsert_entries
 from profiles.models import PatientProfile
 
@@ -99,13 +100,14 @@ def build_meter_readings(trace: list[tuple[datetime, float]]) -> list[EntryField
 
 def build_meal_entries(meals: list[Meal], carbs_per_unit_g: int) -> list[EntryFields]:
     entries = []
-    for meal in meals:
-        entries.append(build_entry("carbs", meal.time, carbs_g=meal.carbs_g))
+    for meal, meal_items in zip(meals, build_meal_items(meals), strict=True):
+        carbs_g = sum(item["carbs_g"] for item in meal_items)
+        entries.append(build_entry("carbs", meal.time, carbs_g=carbs_g, meal_items=meal_items))
         entries.append(
             build_entry(
                 "insulin",
                 meal.time - timedelta(minutes=12),
-                insulin_units=round(meal.carbs_g / carbs_per_unit_g * 2) / 2,
+                insulin_units=round(carbs_g / carbs_per_unit_g * 2) / 2,
                 insulin_kind="rapid",
                 meal_tag="beforeMeal",
             )
