@@ -7,6 +7,11 @@ export const foodsApi = baseApi.injectEndpoints({
     listFoodChanges: builder.query({
       query: (cursor) => ({ path: '/food-changes', params: { cursor } }),
     }),
+    getLibraryFood: builder.query({
+      query: (id) => ({ path: `/foods/${id}` }),
+      // The editor must not start from the version before its own last save.
+      keepUnusedDataFor: 0,
+    }),
     saveLibraryFood: builder.mutation({
       /** @param {{ id: string, body: Schemas['FoodRequest'] }} request */
       query: ({ id, body }) => ({ path: `/foods/${id}`, method: 'PUT', body }),
@@ -20,3 +25,5 @@ export const foodsApi = baseApi.injectEndpoints({
     }),
   }),
 });
+
+export const { useGetLibraryFoodQuery } = foodsApi;

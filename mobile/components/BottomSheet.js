@@ -1,23 +1,34 @@
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
+import { ScrollBody } from './ScrollBody';
 import { Text } from './Text';
 import { useTheme } from './ThemeProvider';
 import { RADIUS, SPACING } from '../constants/theme';
 
 /**
  * A sheet over the screen; render it while it should be open. Keep a text field's state in a child
- * component: the portal delivers new props one render late, which moves the caret.
+ * component: the portal delivers new props one render late, which moves the caret. With
+ * `isFullHeight` the sheet keeps one height, and `children` do their own scrolling.
  */
-export function BottomSheet({ title, subtitle, actions, footer, onDismiss, children }) {
+export function BottomSheet({
+  title,
+  subtitle,
+  actions,
+  footer,
+  isFullHeight,
+  onDismiss,
+  children,
+}) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const sheetStyle = {
+    flexGrow: isFullHeight ? 1 : 0,
     backgroundColor: colors.surface,
     marginTop: insets.top + SPACING.xl,
     paddingBottom: Math.max(insets.bottom, SPACING.lg),
@@ -58,10 +69,8 @@ export function BottomSheet({ title, subtitle, actions, footer, onDismiss, child
                 onPress={onDismiss}
               />
             </Row>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.section}>
-              {children}
-            </ScrollView>
-            {footer ? <View style={styles.section}>{footer}</View> : null}
+            {isFullHeight ? children : <ScrollBody>{children}</ScrollBody>}
+            {footer ? <View style={styles.footer}>{footer}</View> : null}
           </View>
         </KeyboardAvoidingView>
       </Modal>
@@ -76,5 +85,5 @@ const styles = StyleSheet.create({
   backdrop: { position: 'absolute', inset: 0 },
   sheet: { flexShrink: 1, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
   titleRow: { paddingLeft: SPACING.lg, paddingRight: SPACING.sm, paddingTop: SPACING.lg },
-  section: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
 });

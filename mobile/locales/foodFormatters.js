@@ -37,3 +37,19 @@ export function formatCarbDensity(t, food) {
     ? { value: formatDecimal(food.carbsPer100g, 1), basis: t('foods.per100g') }
     : { value: formatDecimal(food.serving.carbsG, 1), basis: t('foods.perServing') };
 }
+
+/** Formats a food's carbs and their origin: "28.2 g carbs per 100 g · USDA · fibre included". */
+export function formatFoodSummary(t, food) {
+  return joinDetails([
+    t('foods.density', formatCarbDensity(t, food)),
+    t(`foods.sources.names.${food.source}`),
+    food.fibreConvention !== 'unspecified' && t(`foods.fibreConventions.${food.fibreConvention}`),
+  ]);
+}
+
+export function formatRecipe(t, language, recipe) {
+  const ingredients = recipe.map(
+    (ingredient) => `${formatFoodName(language, ingredient)} ${formatGrams(t, ingredient.grams)}`,
+  );
+  return t('foods.recipe', { ingredients: joinDetails(ingredients) });
+}

@@ -1,5 +1,6 @@
 import { CARBS_LIMITS } from '../limits';
 import { roundToDecimals } from '../numbers';
+import { GRAMS_LIMITS } from './limits';
 
 /**
  * @typedef {object} Amount How much of a food is eaten.
@@ -9,6 +10,7 @@ import { roundToDecimals } from '../numbers';
 
 export const PORTION_QUANTITY_LIMITS = { min: 0.1, max: 99, decimalCount: 2 };
 export const PORTION_QUANTITY_STEP = 0.5;
+export const OPTIONAL_NUTRIENTS = ['fibre', 'protein', 'fat'];
 const DEFAULT_GRAMS = 100;
 
 /** False only for a custom food that was entered per serving, without the serving's weight. */
@@ -41,18 +43,26 @@ export function computeAmountCarbs(food, amount) {
 export function listAmountNutrients(food, amount) {
   const isWeighed = hasKnownWeight(food);
   const factor = isWeighed ? computeAmountGrams(amount) / 100 : amount.quantity;
-  return ['fibre', 'protein', 'fat'].flatMap((nutrient) => {
+  return OPTIONAL_NUTRIENTS.flatMap((nutrient) => {
     const grams = isWeighed ? food[`${nutrient}Per100g`] : food.serving[`${nutrient}G`];
     return grams === undefined ? [] : { nutrient, grams: roundToDecimals(grams * factor, 1) };
   });
 }
 
-/** Returns the amount of `food` that has `carbsG`: whole grams, or servings of unknown weight. */
+export function hasCarbs(food) {
+  return (food.carbsPer100g ?? food.serving.carbsG) > 0;
+}
+
+/**
+ * Returns the amount of `food` that has `carbsG`, in whole grams or in servings of unknown weight.
+ * Returns null if that amount is outside the limits of a meal item.
+ */
 export function computeAmountForCarbs(food, carbsG) {
-  if (hasKnownWeight(food)) {
-    return { portion: null, quantity: Math.round((carbsG * 100) / food.carbsPer100g) };
-  }
-  return { portion: food.portions[0], quantity: roundToDecimals(carbsG / food.serving.carbsG, 2) };
+  const amount = hasKnownWeight(food)
+    ? { portion: null, quantity: Math.round((carbsG * 100) / food.carbsPer100g) }
+    : { portion: food.portions[0], quantity: roundToDecimals(carbsG / food.serving.carbsG, 2) };
+  const { min, max } = amount.portion ? PORTION_QUANTITY_LIMITS : GRAMS_LIMITS;
+  return amount.quantity >= min && amount.quantity <= max ? amount : null;
 }
 
 /** Returns one of the first of `portions`, or 100 g if there is none. */
