@@ -54,3 +54,28 @@ class ProfileAccessGrant(models.Model):
     role = models.CharField(max_length=10, choices=Role)
     created_at = models.DateTimeField(auto_now_add=True)
     revoked_at = models.DateTimeField(null=True)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(
+                name="unique_active_caregiver_grant",
+                fields=["profile", "user"],
+                condition=models.Q(role__in=["editor", "viewer"], revoked_at=None),
+            )
+        ]
+
+
+class ProfileInvitation(models.Model):
+    class Role(models.TextChoices):
+        EDITOR = "editor"
+        VIEWER = "viewer"
+
+    id = models.UUIDField(primary_key=True, default=uuid.uuid4, editable=False)
+    profile = models.ForeignKey(
+        PatientProfile, on_delete=models.CASCADE, related_name="invitations"
+    )
+    role = models.CharField(max_length=10, choices=Role)
+    code_hash = models.CharField(max_length=64, unique=True)
+    expires_at = models.DateTimeField()
+    # Not SET_NULL: that would reopen the invitation when the caregiver's account is deleted.
+    redeemed_by = models.ForeignKey(User, on_delete=models.CASCADE, null=True, related_name="+")

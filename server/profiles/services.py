@@ -1,4 +1,7 @@
 from typing import Any
+from uuid import UUID
+
+from django.db import transaction
 
 from accounts.models import User
 from core.errors import ConflictError
@@ -26,5 +29,17 @@ def update_profile(*, profile: PatientProfile, fields: dict[str, Any]) -> Patien
     changes = {name: value for name, value in fields.items() if name != "id"}
     for name, value in changes.items():
         setattr(profile, name, value)
-    profile.save(update_fields=changes)
+    PatientProfile.objects.filter(id=profile.id).update(**changes)
     return profile
+
+
+def lock_profile(profile_id: UUID) -> bool:
+    """Locks the profile's row until the transaction ends. Returns whether the row exists."""
+    return PatientProfile.objects.select_for_update().filter(id=profile_id).exists()
+
+
+@transaction.atomic
+def delete_profile(*, profile: PatientProfile) -> None:
+    # Without the lock, a concurrent sync could add an entry after the cascade has run.
+    if lock_profile(profile.id):
+        profile.delete()

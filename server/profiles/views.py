@@ -7,7 +7,7 @@ from core.requests import get_user
 from profiles.access import AccessLevel, get_accessible_profiles
 from profiles.models import PatientProfile
 from profiles.serializers import ProfileSerializer
-from profiles.services import create_profile, update_profile
+from profiles.services import create_profile, delete_profile, update_profile
 
 
 class ProfileViewSet(ModelViewSet):
@@ -34,3 +34,6 @@ class ProfileViewSet(ModelViewSet):
         serializer.instance = update_profile(
             profile=self.get_object(), fields=serializer.validated_data
         )
+
+    def perform_destroy(self, instance: PatientProfile) -> None:
+        delete_profile(profile=instance)

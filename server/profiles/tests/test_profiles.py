@@ -1,9 +1,13 @@
 import uuid
 
 import pytest
+from django.db import connection
+from django.test.utils import CaptureQueriesContext
 
 from accounts.tests.factories import UserFactory
 from core.tests.helpers import create_client
+from logbook.models import LogEntry
+from logbook.tests.helpers import build_entry_body, post_sync
 from profiles.models import PatientProfile
 from profiles.services import update_profile
 from profiles.tests.factories import GrantFactory, ProfileFactory
@@ -80,3 +84,40 @@ def test_update_keeps_a_concurrently_advanced_log_revision():
     update_profile(profile=profile, fields={"name": "Other"})
 
     assert PatientProfile.objects.get().log_revision == 7
+
+
+def test_unit_switch_keeps_the_stored_target():
+    profile = ProfileFactory(unit="mgdL", target_low="4.1667")
+
+    response = create_client(profile.owner_user).patch(f"/profiles/{profile.id}", {"unit": "mmolL"})
+
+    assert response.json()["targetLow"] == 4.1667
+
+
+def test_editor_cannot_delete_the_profile():
+    grant = GrantFactory()
+
+    assert create_client(grant.user).delete(f"/profiles/{grant.profile_id}").status_code == 404
+
+
+def test_deletion_removes_only_that_profiles_entries():
+    profile = ProfileFactory()
+    sibling_profile = ProfileFactory(owner_user=profile.owner_user)
+    entry = build_entry_body()
+    post_sync(profile, [entry])
+    post_sync(sibling_profile, [entry])
+
+    create_client(profile.owner_user).delete(f"/profiles/{profile.id}")
+
+    assert LogEntry.objects.get().profile == sibling_profile
+
+
+def test_deletion_removes_the_log_in_one_statement_without_loading_it():
+    profile = ProfileFactory()
+    post_sync(profile, [build_entry_body() for _ in range(3)])
+
+    with CaptureQueriesContext(connection) as queries:
+        create_client(profile.owner_user).delete(f"/profiles/{profile.id}")
+
+    log_statements = [query["sql"] for query in queries if "logbook_logentry" in query["sql"]]
+    assert [statement.split()[0] for statement in log_statements] == ["DELETE"]
