@@ -6,8 +6,10 @@ import {
   CARBS_LIMITS,
   EXERCISE_LIMITS,
   GLUCOSE_LIMITS,
+  INSULIN_CONFIRMATION_LIMITS,
   INSULIN_LIMITS,
   KETONES_LIMITS,
+  MAX_INVITATION_CODE_LENGTH,
   MAX_NAME_LENGTH,
   MAX_NOTE_LENGTH,
   TARGET_HIGH_LIMITS,
@@ -46,12 +48,13 @@ test.each(listEndpointDefinitions())('endpoint %s exists in openapi.yaml', (name
 });
 
 test.each([
-  ['insulinUnits', INSULIN_LIMITS],
-  ['carbsG', CARBS_LIMITS],
-  ['exerciseMin', EXERCISE_LIMITS],
-  ['ketonesMmol', KETONES_LIMITS],
-])('limits of %s match the server', (fieldName, { min, max }) => {
-  expect(getFieldSchema('LogEntryRequest', fieldName)).toMatchObject({
+  ['LogEntryRequest', 'insulinUnits', INSULIN_LIMITS],
+  ['LogEntryRequest', 'carbsG', CARBS_LIMITS],
+  ['LogEntryRequest', 'exerciseMin', EXERCISE_LIMITS],
+  ['LogEntryRequest', 'ketonesMmol', KETONES_LIMITS],
+  ['ProfileRequest', 'insulinConfirmationUnits', INSULIN_CONFIRMATION_LIMITS],
+])('limits of %s.%s match the server', (componentName, fieldName, { min, max }) => {
+  expect(getFieldSchema(componentName, fieldName)).toMatchObject({
     minimum: min,
     maximum: max,
   });
@@ -71,6 +74,8 @@ test.each([
 test.each([
   ['LogEntryRequest', 'note', MAX_NOTE_LENGTH],
   ['ProfileRequest', 'name', MAX_NAME_LENGTH],
+  ['PatchedUserRequest', 'displayName', MAX_NAME_LENGTH],
+  ['InvitationCodeRequest', 'code', MAX_INVITATION_CODE_LENGTH],
 ])('length limit of %s.%s matches the server', (componentName, fieldName, maxLength) => {
   expect(getFieldSchema(componentName, fieldName).maxLength).toBe(maxLength);
 });

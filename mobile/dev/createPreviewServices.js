@@ -24,6 +24,7 @@ export function createPreviewServices() {
     linking: {
       dialNumber: async (phoneNumber) => recordNativeCall('dialNumber', phoneNumber),
       openAppSettings: async () => recordNativeCall('openAppSettings'),
+      shareText: async (message) => recordNativeCall('shareText', message),
     },
     localization: { getLanguageTag: () => navigator.language },
     localNotifications,

@@ -14,10 +14,12 @@ export const TARGET_HIGH_LIMITS = {
   mgdL: { min: 108, max: 270, decimalCount: 0 },
 };
 export const INSULIN_LIMITS = { min: 0, max: 100, decimalCount: 3 };
+export const INSULIN_CONFIRMATION_LIMITS = { min: 0.5, max: 100, decimalCount: 1 };
 export const CARBS_LIMITS = { min: 0, max: 500, decimalCount: 2 };
 export const EXERCISE_LIMITS = { min: 1, max: 1440, decimalCount: 0 };
 export const KETONES_LIMITS = { min: 0, max: 10, decimalCount: 2 };
 
 export const MAX_NOTE_LENGTH = 2000;
 export const MAX_NAME_LENGTH = 40;
+export const MAX_INVITATION_CODE_LENGTH = 40;
 export const MAX_FUTURE_OFFSET_MS = 5 * MINUTE_MS;

@@ -8,6 +8,8 @@ import { DisclaimerScreen } from '../screens/auth/DisclaimerScreen';
 import { SignInCodeScreen } from '../screens/auth/SignInCodeScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { ProfileSetupScreen } from '../screens/profiles/ProfileSetupScreen';
+import { JoinProfileScreen } from '../screens/profiles/sharing/JoinProfileScreen';
+import { useAccessEndedToast } from '../screens/profiles/sharing/useAccessEndedToast';
 import { selectPreferences } from '../store/preferencesSlice';
 import { selectProfiles, selectUser, selectUserId } from '../store/sessionSlice';
 
@@ -21,7 +23,10 @@ const SIGN_IN_ROUTES = [
 const ROUTES_BY_STAGE = {
   disclaimer: [{ name: 'Disclaimer', component: DisclaimerScreen }],
   signIn: SIGN_IN_ROUTES,
-  profileSetup: [{ name: 'ProfileSetup', component: ProfileSetupScreen }],
+  profileSetup: [
+    { name: 'ProfileSetup', component: ProfileSetupScreen },
+    { name: 'JoinFirstProfile', component: JoinProfileScreen },
+  ],
   // An expired session signs in again without leaving the app.
   main: [{ name: 'Tabs', component: TabNavigator }, ...STACK_ROUTES, ...SIGN_IN_ROUTES],
 };
@@ -37,6 +42,7 @@ function selectStage(state) {
 export function RootNavigator() {
   const stage = useSelector(selectStage);
   const userId = useSelector(selectUserId);
+  useAccessEndedToast();
   return (
     <Stack.Navigator
       screenOptions={{ headerShown: false }}

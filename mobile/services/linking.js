@@ -1,6 +1,7 @@
-import { Linking } from 'react-native';
+import { Linking, Share } from 'react-native';
 
 export const linking = {
   dialNumber: (phoneNumber) => Linking.openURL(`tel:${phoneNumber.replace(/[\s()-]/g, '')}`),
   openAppSettings: () => Linking.openSettings(),
+  shareText: (message) => Share.share({ message }),
 };

@@ -2,7 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { convertGlucoseText, DEFAULT_TARGET_RANGE } from './profileForm';
+import { convertFormUnit, DEFAULT_TARGET_RANGE, TARGET_FIELD_NAMES } from './profileForm';
 import { Card } from '../../components/Card';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { TextField } from '../../components/form/TextField';
@@ -10,16 +10,14 @@ import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { formatGlucose, GLUCOSE_UNITS } from '../../domain/glucose/units';
 
-const TARGET_FIELD_NAMES = ['targetLow', 'targetHigh'];
-
-export function GlucoseSettingsCard({ form: { control, getValues, setValue } }) {
+export function GlucoseSettingsCard({ form: { control, getValues, setValue, trigger } }) {
   const { t } = useTranslation();
   const unit = useWatch({ control, name: 'unit' });
 
   function convertTargets(newUnit, previousUnit) {
-    for (const name of TARGET_FIELD_NAMES) {
-      setValue(name, convertGlucoseText(getValues(name), previousUnit, newUnit));
-    }
+    const newValues = convertFormUnit({ ...getValues(), unit: previousUnit }, newUnit);
+    for (const name of [...TARGET_FIELD_NAMES, 'exactTargets']) setValue(name, newValues[name]);
+    trigger(TARGET_FIELD_NAMES);
   }
 
   return (

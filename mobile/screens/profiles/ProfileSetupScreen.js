@@ -11,6 +11,9 @@ import { SubmitFooter } from '../../components/form/SubmitFooter';
 import { useDiscardGuard } from '../../components/form/useDiscardGuard';
 import { useSubmit } from '../../components/form/useSubmit';
 import { Header, HeaderButton } from '../../components/Header';
+import { IconBadge } from '../../components/IconBadge';
+import { ListCard } from '../../components/ListCard';
+import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { useSignOut } from '../../components/useSignOut';
@@ -62,6 +65,14 @@ export function ProfileSetupScreen({ navigation, route }) {
       }
     >
       <ScrollBody>
+        <ListCard tone="primary">
+          <ListRow
+            leading={<IconBadge icon="key" isFilled />}
+            title={t('profiles.join.action')}
+            subtitle={t('profiles.join.actionHint')}
+            onPress={() => navigation.navigate(isFirstProfile ? 'JoinFirstProfile' : 'JoinProfile')}
+          />
+        </ListCard>
         <PersonalDetailsCard control={form.control} />
         <GlucoseSettingsCard form={form} />
       </ScrollBody>

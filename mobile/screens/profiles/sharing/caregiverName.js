@@ -1,0 +1,4 @@
+/** Falls back to the phone number, which only the profile's owner receives. */
+export function getCaregiverName(t, { displayName, phone }) {
+  return displayName || phone || t('profiles.sharing.unnamed');
+}
