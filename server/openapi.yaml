@@ -299,6 +299,33 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /invitations/redeem:
+    post:
+      operationId: invitationsRedeemCreate
+      description: Exchanges an invitation code for access to its profile.
+      tags:
+      - invitations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InvitationCodeRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Profile'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /me:
     get:
       operationId: meRetrieve
@@ -563,6 +590,164 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /profiles/{profileId}/caregivers/{userId}:
+    put:
+      operationId: profilesCaregiversUpdate
+      description: Changes a caregiver's role.
+      parameters:
+      - in: path
+        name: profileId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - profiles
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CaregiverRoleRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: profilesCaregiversDestroy
+      description: 'Ends a caregiver''s access: the owner revokes it, or the caregiver
+        leaves.'
+      parameters:
+      - in: path
+        name: profileId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - profiles
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /profiles/{profileId}/invitations:
+    post:
+      operationId: profilesInvitationsCreate
+      description: Creates an expiring single-use code.
+      parameters:
+      - in: path
+        name: profileId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - profiles
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CaregiverRoleRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CreatedInvitation'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /profiles/{profileId}/invitations/{invitationId}:
+    delete:
+      operationId: profilesInvitationsDestroy
+      description: Withdraws an open invitation.
+      parameters:
+      - in: path
+        name: invitationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: profileId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - profiles
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /profiles/{profileId}/sharing:
+    get:
+      operationId: profilesSharingRetrieve
+      description: Lists the profile's caregivers and open invitations.
+      parameters:
+      - in: path
+        name: profileId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - profiles
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Sharing'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /sync:
     post:
       operationId: syncCreate
@@ -612,6 +797,39 @@ components:
       required:
       - highG
       - lowG
+    Caregiver:
+      type: object
+      properties:
+        role:
+          enum:
+          - editor
+          - viewer
+          type: string
+        userId:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        phone:
+          type: string
+          nullable: true
+          readOnly: true
+          description: Null for everyone but the owner.
+      required:
+      - displayName
+      - phone
+      - role
+      - userId
+    CaregiverRoleRequest:
+      type: object
+      properties:
+        role:
+          enum:
+          - editor
+          - viewer
+          type: string
+      required:
+      - role
     ConfirmationRequest:
       type: object
       properties:
@@ -623,6 +841,17 @@ components:
           minItems: 1
       required:
       - items
+    CreatedInvitation:
+      type: object
+      properties:
+        invitation:
+          $ref: '#/components/schemas/Invitation'
+        code:
+          type: string
+          description: Returned only once.
+      required:
+      - code
+      - invitation
     CustomFood:
       type: object
       description: A user's private food. Nutrients are per `basis`, and an unknown
@@ -1075,6 +1304,34 @@ components:
       required:
       - grams
       - name
+    Invitation:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        role:
+          enum:
+          - editor
+          - viewer
+          type: string
+        expiresAt:
+          type: string
+          format: date-time
+      required:
+      - expiresAt
+      - id
+      - role
+    InvitationCodeRequest:
+      type: object
+      properties:
+        code:
+          type: string
+          minLength: 1
+          maxLength: 40
+      required:
+      - code
     LogEntry:
       type: object
       description: A field without a value is omitted.
@@ -1685,6 +1942,21 @@ components:
       required:
       - tokens
       - user
+    Sharing:
+      type: object
+      properties:
+        caregivers:
+          type: array
+          items:
+            $ref: '#/components/schemas/Caregiver'
+        invitations:
+          type: array
+          items:
+            $ref: '#/components/schemas/Invitation'
+          description: Empty for everyone but the owner.
+      required:
+      - caregivers
+      - invitations
     SignInCodeRequest:
       type: object
       properties:
