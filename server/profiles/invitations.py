@@ -5,7 +5,6 @@ from django.db import transaction
 from django.db.models import QuerySet
 from django.utils import timezone
 from rest_framework import status
-from rest_framework.exceptions import NotFound
 
 from accounts.models import User
 from core.errors import ApiError, ConflictError
@@ -26,8 +25,7 @@ def get_open_invitations(profile: PatientProfile) -> QuerySet[ProfileInvitation]
 @transaction.atomic
 def create_invitation(*, profile: PatientProfile, role: str) -> tuple[ProfileInvitation, str]:
     """Returns the invitation and its code. Only the code's hash is stored."""
-    if not lock_profile(profile.id):
-        raise NotFound(f"Profile {profile.id} has been deleted")
+    lock_profile(profile.id)
     reserved_count = get_caregiver_grants(profile).count() + get_open_invitations(profile).count()
     if reserved_count >= MAX_CAREGIVER_COUNT:
         raise ConflictError(

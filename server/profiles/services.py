@@ -2,6 +2,7 @@ from typing import Any
 from uuid import UUID
 
 from django.db import transaction
+from rest_framework.exceptions import NotFound
 
 from accounts.models import User
 from core.errors import ConflictError
@@ -24,22 +25,25 @@ def create_profile(*, owner_user: User, fields: dict[str, Any]) -> PatientProfil
     return profile if is_created else update_profile(profile=profile, fields=fields)
 
 
+@transaction.atomic
 def update_profile(*, profile: PatientProfile, fields: dict[str, Any]) -> PatientProfile:
     """Writes only `fields`: saving the whole row could rewind a concurrent sync's log_revision."""
+    lock_profile(profile.id)
     changes = {name: value for name, value in fields.items() if name != "id"}
     for name, value in changes.items():
         setattr(profile, name, value)
-    PatientProfile.objects.filter(id=profile.id).update(**changes)
+    profile.save(update_fields=changes)
     return profile
 
 
-def lock_profile(profile_id: UUID) -> bool:
-    """Locks the profile's row until the transaction ends. Returns whether the row exists."""
-    return PatientProfile.objects.select_for_update().filter(id=profile_id).exists()
+def lock_profile(profile_id: UUID) -> None:
+    """Locks the profile's row until the transaction ends."""
+    if not PatientProfile.objects.select_for_update().filter(id=profile_id).exists():
+        raise NotFound(f"Profile {profile_id} has been deleted")
 
 
 @transaction.atomic
 def delete_profile(*, profile: PatientProfile) -> None:
     # Without the lock, a concurrent sync could add an entry after the cascade has run.
-    if lock_profile(profile.id):
-        profile.delete()
+    lock_profile(profile.id)
+    profile.delete()
