@@ -7,7 +7,7 @@ import { ListRow } from '../../components/ListRow';
 import { Quantity } from '../../components/Quantity';
 import { Text } from '../../components/Text';
 import { formatGlucose } from '../../domain/glucose/units';
-import { formatDay } from '../../locales/formatters';
+import { formatDay, joinDetails } from '../../locales/formatters';
 
 export function ProfileOverview({ profile }) {
   const { t } = useTranslation();
@@ -17,13 +17,12 @@ export function ProfileOverview({ profile }) {
       <Card tone="inRange">
         <Column>
           <Text variant="label" color="inRange">
-            {t('profiles.detail.targetRange')}
+            {joinDetails([t('profiles.detail.targetRange'), t(`common.units.${unit}`)])}
           </Text>
           <Quantity
             variant="display"
             color="inRange"
             value={`${formatGlucose(targetLow, unit)}–${formatGlucose(targetHigh, unit)}`}
-            unit={t(`common.units.${unit}`)}
           />
         </Column>
       </Card>
