@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from nutrition_labels.views import NutritionLabelView
+
+urlpatterns = [path("nutrition-labels", NutritionLabelView.as_view())]
