@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { Row } from '../../components/Layout';
+import { ErrorNotice } from '../../components/Notice';
+import { Text } from '../../components/Text';
+
+export function ReviewFooter({ summary: { carbsG, limitError, canConfirm }, onRetake, onConfirm }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <ErrorNotice error={limitError} />
+      <Row align="stretch">
+        <Button variant="tinted" label={t('photo.review.retake')} onPress={onRetake} />
+        <Button
+          label={t('photo.review.confirm', { carbsG: carbsG ?? '–' })}
+          disabled={!canConfirm}
+          onPress={onConfirm}
+          style={styles.confirmButton}
+        />
+      </Row>
+      <Text variant="caption" color="textMuted" align="center" maxFontSizeMultiplier={1.3}>
+        {t('photo.referenceOnlyShort')}
+      </Text>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  confirmButton: { flex: 1 },
+});
