@@ -86,7 +86,6 @@ function AddEntryForm({ profileId, type = 'glucose', day, meal }) {
       {types.map((entryType) => (
         <EntrySection
           key={entryType}
-          isNew
           control={control}
           type={entryType}
           profile={profile}

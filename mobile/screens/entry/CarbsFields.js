@@ -35,7 +35,7 @@ function MealItemRow({ item }) {
   );
 }
 
-export function CarbsFields({ control, profile, isNew }) {
+export function CarbsFields({ control, profile, editedEntry }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const carbs = useWatch({ control, name: 'carbs' });
@@ -63,7 +63,7 @@ export function CarbsFields({ control, profile, isNew }) {
           />
         </Column>
       )}
-      {isNew && (
+      {!editedEntry && (
         <Row wrap>
           <Button
             {...buttonProps}

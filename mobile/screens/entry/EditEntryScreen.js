@@ -67,7 +67,12 @@ export function EditEntryScreen({ navigation, route }) {
       onSave={saveChanges}
     >
       <ErrorNotice error={deleteState.error} />
-      <EntrySection control={form.control} type={entry.type} profile={profile} />
+      <EntrySection
+        control={form.control}
+        type={entry.type}
+        profile={profile}
+        editedEntry={entry}
+      />
       <WhenCard control={form.control} isTimeFixed={isSensorReading(entry)} />
     </EntryFormScreen>
   );

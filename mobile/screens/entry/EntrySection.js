@@ -22,7 +22,7 @@ const FIELDS_BY_TYPE = {
 };
 
 /** The card with the fields of one entry type. With `onRemove` it has a remove button. */
-export function EntrySection({ control, type, profile, isNew, onRemove }) {
+export function EntrySection({ control, type, profile, editedEntry, onRemove }) {
   const { t } = useTranslation();
   if (type === 'note') {
     return (
@@ -32,7 +32,7 @@ export function EntrySection({ control, type, profile, isNew, onRemove }) {
           name="note"
           label={t('entry.note')}
           multiline
-          autoFocus={isNew}
+          autoFocus={!editedEntry}
         />
       </Card>
     );
@@ -57,7 +57,7 @@ export function EntrySection({ control, type, profile, isNew, onRemove }) {
         )}
       </Row>
       <Column gap="md">
-        <Fields control={control} type={type} profile={profile} isNew={isNew} />
+        <Fields control={control} type={type} profile={profile} editedEntry={editedEntry} />
       </Column>
     </Card>
   );

@@ -19,15 +19,20 @@ import { formatGlucoseQuantity } from '../../locales/entryFormatters';
 
 const DEVICE_LIMITS = ['low', 'high'];
 
-export function GlucoseFields({ control, profile }) {
+/** Returns the reading as it would be saved, or null if the input is invalid. */
+function getReading(t, values, editedEntry) {
+  // A device's own limit can differ from the one that the form stores for LO and HI.
+  if (editedEntry?.deviceLimitExceeded === values.deviceLimit) return editedEntry;
+  return hasValidValue(t, values, 'glucose') ? convertGlucose(values) : null;
+}
+
+export function GlucoseFields({ control, profile, editedEntry }) {
   const { t } = useTranslation();
   const values = useWatch({ control });
   const { field: limitField } = useController({ control, name: 'deviceLimit' });
   const deviceLimit = limitField.value;
   const [areLimitsVisible, setAreLimitsVisible] = useState(Boolean(deviceLimit));
-  const glucoseMmol = hasValidValue(t, values, 'glucose')
-    ? convertGlucose(values).glucoseMmol
-    : null;
+  const glucoseMmol = getReading(t, values, editedEntry)?.glucoseMmol;
   const tone = glucoseMmol ? classifyForDisplay(glucoseMmol, profile) : 'primary';
 
   function toggleLimits() {

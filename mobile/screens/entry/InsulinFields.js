@@ -6,7 +6,7 @@ import { ChoiceField } from '../../components/form/ChoiceField';
 
 const INSULIN_KINDS = ['rapid', 'basal'];
 
-export function InsulinFields({ control, profile, isNew }) {
+export function InsulinFields({ control, profile, editedEntry }) {
   const { t } = useTranslation();
   return (
     <>
@@ -20,7 +20,7 @@ export function InsulinFields({ control, profile, isNew }) {
           label: t(`common.insulinKinds.${kind}`),
         }))}
       />
-      {isNew && <LastDoses profile={profile} />}
+      {!editedEntry && <LastDoses profile={profile} />}
     </>
   );
 }
