@@ -1,7 +1,7 @@
-import { getButton, saveScreenshot, signIn } from '../support/actions';
+import { getButton, getText, saveScreenshot, signIn } from '../support/actions';
 import { createPatientAccount } from '../support/api';
-import { addEntry } from '../support/entryActions';
-import { t, test } from '../support/fixtures';
+import { addEntry, fillEntry, getSaveButton } from '../support/entryActions';
+import { expect, t, test } from '../support/fixtures';
 import { setNotificationPermission } from '../support/notificationActions';
 
 const ENTRY_BY_SCREENSHOT_NAME = {
@@ -19,6 +19,20 @@ test('alerts', async ({ page }) => {
     await saveScreenshot(page, name);
     await getButton(page, t('common.close')).click();
   }
+});
+
+test('low alert after a failed save', async ({ page }) => {
+  await setNotificationPermission(page, 'granted');
+  await signIn(page, (await createPatientAccount()).user.phone);
+  await fillEntry(page, { value: '2.8' });
+  await page.evaluate(() => {
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('Storage is full', 'QuotaExceededError');
+    };
+  });
+  await getSaveButton(page).click();
+  await expect(getText(page, t('alerts.notSaved'))).toBeVisible();
+  await saveScreenshot(page, 'alert-low-not-saved');
 });
 
 for (const permissionStatus of ['granted', 'denied']) {

@@ -45,7 +45,7 @@ test('add entry with several values', async ({ page }) => {
 test('add entry of each type', async ({ page }) => {
   await signIn(page, (await createPatientAccount()).user.phone);
   await getButton(page, t('entry.title')).click();
-  for (const type of ['insulin', 'exercise', 'note']) {
+  for (const type of ['insulin', 'carbs', 'exercise', 'note']) {
     await getRadio(page, t(`common.entryTypes.${type}`)).click();
     await saveScreenshot(page, `entry-${type}`);
   }

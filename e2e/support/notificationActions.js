@@ -1,4 +1,4 @@
-import { getButton, openTab, pickDateTime } from './actions';
+import { getButton, getText, openTab, pickDateTime } from './actions';
 import { t } from './fixtures';
 
 export function setNotificationPermission(page, status) {
@@ -15,7 +15,7 @@ export function tapNotification(page, notification) {
 
 export async function openReminders(page) {
   await openTab(page, 'Me');
-  await tapNotification(page, { route: { name: 'Reminders' } });
+  await getText(page, t('me.reminders')).click();
 }
 
 export async function addDailyReminder(page, time) {

@@ -34,15 +34,25 @@ function addMinutes(instant, minutes) {
 
 export function createRecheck({ kind, entry, isSaved }, now) {
   const time = addMinutes(now, RECHECK_DELAY_MINUTES[kind]);
-  return { entryId: isSaved ? entry.id : null, entryTime: entry.time, time };
+  return {
+    entryId: isSaved ? entry.id : null,
+    entryTime: entry.time,
+    createdAt: now.toISOString(),
+    time,
+  };
 }
 
-/** A recheck ends when its entry is deleted or corrected, or a newer test is logged. */
-function isRecheckNeeded(kind, { entryId, entryTime }, entries) {
-  const tests = entries.filter((entry) => entry.type === getReminderEntryType(kind));
-  if (tests.some((entry) => entry.time > entryTime && !isSensorReading(entry))) return false;
+/** A recheck ends when its entry is deleted or corrected, or a later test calls for no alert. */
+function isRecheckNeeded(kind, { entryId, entryTime, createdAt }, entries) {
   const isAlerting = kind === 'lowRecheck' ? isLowReading : getAlertKind;
-  return !entryId || tests.some((entry) => entry.id === entryId && isAlerting(entry));
+  const tests = entries.filter((entry) => entry.type === getReminderEntryType(kind));
+  const hasRecovered = tests.some(
+    (entry) => entry.time > createdAt && !isSensorReading(entry) && !isAlerting(entry),
+  );
+  const hasCause = tests
+    .filter(isAlerting)
+    .some(({ id, time }) => id === entryId || time > entryTime);
+  return !hasRecovered && (hasCause || !entryId);
 }
 
 function isLowTreatment(carbsEntry, entries) {

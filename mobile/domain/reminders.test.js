@@ -31,13 +31,17 @@ describe('a recheck after a low', () => {
   test.each([
     ['the low is deleted', []],
     ['the low is corrected', [{ ...low, glucoseMmol: 13.5 }]],
-    ['a newer meter reading is logged', [low, newerReading]],
+    ['a later meter reading is not low', [low, newerReading]],
   ])('ends when %s', (_, entries) => {
     expect(listTimes(createSettings(true), entries)).toEqual([]);
   });
 
-  test('outlasts a newer sensor reading', () => {
-    const entries = [low, { ...newerReading, readingKind: 'sensor' }];
+  test.each([
+    ['a later sensor reading', { readingKind: 'sensor' }],
+    ['a later reading that is still low', { glucoseMmol: 3.7 }],
+    ['a reading from before it was set', { time: createInstant('08:03') }],
+  ])('outlasts %s', (_, fields) => {
+    const entries = [low, { ...newerReading, ...fields }];
 
     expect(listTimes(createSettings(true), entries)).toEqual(['08:20']);
   });

@@ -12,7 +12,7 @@ export const ENTRY_ROUTES = [
   { name: 'EditEntry', component: EditEntryScreen, options: SLIDE_UP_OPTIONS },
   // { profileId }
   { name: 'FailedEntries', component: FailedEntriesScreen },
-  // { profileId, entry, isSaved }; entry is one that listAlertEntries returns.
+  // { profileId, entry, otherEntries, isSaved }; entry is one that listAlertEntries returns.
   { name: 'Alert', component: AlertScreen, options: SLIDE_UP_OPTIONS },
   { name: 'Reminders', component: RemindersScreen },
 ];

@@ -22,9 +22,11 @@ import { convertMgdlToMmol } from '../../domain/glucose/units';
 import { formatEntryQuantity, formatGlucoseQuantity } from '../../locales/entryFormatters';
 import { formatEntryTime } from '../../locales/formatters';
 import { useProfile } from '../../store/profileHooks';
+import { formatEntryValues } from '../entry/entryLabels';
 
-function AlertSummary({ title, tone, entry, profile, isSaved }) {
+function AlertSummary({ title, tone, entry, otherEntries, profile, isSaved }) {
   const { t } = useTranslation();
+  const values = formatEntryValues(t, otherEntries, profile.unit);
   return (
     <Card accessible role="alert" tone={tone} style={styles.summary}>
       <Icon name="warning" color={tone} size={32} />
@@ -33,8 +35,11 @@ function AlertSummary({ title, tone, entry, profile, isSaved }) {
       </Text>
       <Quantity variant="display" color={tone} {...formatEntryQuantity(t, entry, profile.unit)} />
       {isSaved ? (
-        <Text variant="caption" color="textMuted">
-          {t('alerts.saved', { time: formatEntryTime(entry) })}
+        <Text variant="caption" color="textMuted" align="center">
+          {t(values ? 'alerts.savedWith' : 'alerts.saved', {
+            time: formatEntryTime(entry),
+            values,
+          })}
         </Text>
       ) : (
         <Text variant="label" align="center">
@@ -46,7 +51,7 @@ function AlertSummary({ title, tone, entry, profile, isSaved }) {
 }
 
 export function AlertScreen({ navigation, route }) {
-  const { profileId, entry, isSaved } = route.params;
+  const { profileId, entry, otherEntries, isSaved } = route.params;
   const { t } = useTranslation();
   const { hideToast } = useToast();
   const profile = useProfile(profileId);
@@ -95,6 +100,7 @@ export function AlertScreen({ navigation, route }) {
           title={t(`alerts.titles.${kind}`, textOptions)}
           tone={tone}
           entry={entry}
+          otherEntries={otherEntries}
           profile={profile}
           isSaved={isSaved}
         />

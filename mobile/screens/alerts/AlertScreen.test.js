@@ -47,6 +47,16 @@ test('a low that cannot be saved still shows the treatment steps', async () => {
   expect(screen.getByText(/^Not saved yet/)).toBeOnTheScreen();
 });
 
+test('an alert confirms the other values that were saved with it', async () => {
+  await renderAddEntry();
+  await pressButton(/Add carbs/);
+  fillField('Carbs eaten', '15');
+
+  await submitValue('Glucose reading', '3.6');
+
+  expect(screen.getByText(/^Saved with 15 g/)).toBeOnTheScreen();
+});
+
 test('closing a low reveals the alert for ketones that were saved with it', async () => {
   await renderAddEntry();
   await pressButton(/Add ketones/);

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { isMealTotalOverridden } from './entryConversion';
 import { ValueField } from './ValueField';
 import { Button } from '../../components/Button';
+import { Field } from '../../components/form/Field';
 import { Column, Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Quantity } from '../../components/Quantity';
@@ -64,20 +65,22 @@ export function CarbsFields({ control, profile, editedEntry }) {
         </Column>
       )}
       {!editedEntry && (
-        <Row wrap>
-          <Button
-            {...buttonProps}
-            icon="search"
-            label={t('entry.meal.searchFoods')}
-            onPress={() => navigation.navigate('FoodSearch', { profileId, mealItems })}
-          />
-          <Button
-            {...buttonProps}
-            icon="camera"
-            label={t('entry.meal.takePhoto')}
-            onPress={() => navigation.navigate('PhotoCarbs', { profileId })}
-          />
-        </Row>
+        <Field hint={carbs && t(meal ? 'entry.meal.replacesFoods' : 'entry.meal.replacesAmount')}>
+          <Row wrap>
+            <Button
+              {...buttonProps}
+              icon="search"
+              label={t('entry.meal.searchFoods')}
+              onPress={() => navigation.navigate('FoodSearch', { profileId, mealItems })}
+            />
+            <Button
+              {...buttonProps}
+              icon="camera"
+              label={t('entry.meal.takePhoto')}
+              onPress={() => navigation.navigate('PhotoCarbs', { profileId })}
+            />
+          </Row>
+        </Field>
       )}
     </>
   );

@@ -48,7 +48,7 @@ export function GlucoseFields({ control, profile, editedEntry }) {
         >
           <InputFrame borderColor={tone} justify="center" style={styles.limitFrame}>
             <Text variant="display" color={tone}>
-              {t(`common.deviceLimits.meter.${deviceLimit}`)}
+              {t(`common.deviceLimits.${editedEntry?.readingKind ?? 'meter'}.${deviceLimit}`)}
             </Text>
           </InputFrame>
         </Field>

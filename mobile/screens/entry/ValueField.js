@@ -8,6 +8,9 @@ import { Input } from '../../components/form/Input';
 import { InputFrame } from '../../components/form/InputFrame';
 import { Text } from '../../components/Text';
 
+// A longer number takes the whole width, so that no digit scrolls out of view.
+const MAX_CENTRED_LENGTH = 4;
+
 /** The large number field of an entry type. `tone` colours its frame. */
 export function ValueField({ control, type, tone = type }) {
   const { t } = useTranslation();
@@ -29,7 +32,11 @@ export function ValueField({ control, type, tone = type }) {
           autoFocus={value === ''}
           style={styles.input}
         />
-        <Text variant="bodyStrong" color="textMuted" style={styles.unit}>
+        <Text
+          variant="bodyStrong"
+          color="textMuted"
+          style={[styles.unit, value.length <= MAX_CENTRED_LENGTH && styles.centringUnit]}
+        >
           {getValueRules(t, type, glucoseUnit).unit}
         </Text>
       </InputFrame>
@@ -40,5 +47,6 @@ export function ValueField({ control, type, tone = type }) {
 const styles = StyleSheet.create({
   frame: { borderWidth: 2 },
   input: { textAlign: 'right', fontVariant: ['tabular-nums'] },
-  unit: { minWidth: '30%', marginTop: 24 },
+  unit: { marginTop: 24 },
+  centringUnit: { minWidth: '38%' },
 });

@@ -40,7 +40,10 @@ export function useSaveAndClose(profileId, markSaved) {
         (route) => route.key === formRoute.key || isSupersededAlert(route, profileId, entries),
       );
     } finally {
-      for (const entry of alertEntries) navigation.push('Alert', { profileId, entry, isSaved });
+      for (const entry of alertEntries) {
+        const otherEntries = entries.filter((otherEntry) => otherEntry !== entry);
+        navigation.push('Alert', { profileId, entry, otherEntries, isSaved });
+      }
     }
     return alertEntries.length > 0;
   };
