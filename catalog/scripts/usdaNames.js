@@ -21,8 +21,31 @@ const NAME_REPLACEMENTS = [
   [/\s+/g, ' '],
 ];
 
+const PORTION_REPLACEMENTS = [
+  [/,?\s*\([^)]*(yield from|NLEA|mean weight)[^)]*\)/g, ''],
+  [/NLEA serving/g, 'serving'],
+  [/(excluding|without) refuse/g, 'edible part'],
+  [/,\s+\(/g, ' ('],
+  [/\s+/g, ' '],
+];
+
 const ACRONYMS = new Set(['USDA', 'KFC', 'BBQ', 'DHA', 'ARA', 'UHT', 'USA', 'US', 'II']);
-const FRACTIONS = { 0.25: '¼', 0.33: '⅓', 0.333: '⅓', 0.5: '½', 0.667: '⅔', 0.75: '¾' };
+const FRACTIONS = {
+  0.125: '⅛',
+  0.167: '⅙',
+  0.25: '¼',
+  0.33: '⅓',
+  0.333: '⅓',
+  0.5: '½',
+  0.667: '⅔',
+  0.75: '¾',
+};
+
+function applyReplacements(text, replacements) {
+  return replacements
+    .reduce((result, [pattern, replacement]) => result.replace(pattern, replacement), text)
+    .trim();
+}
 
 function capitalizeText(text) {
   return text[0].toUpperCase() + text.slice(1);
@@ -31,18 +54,17 @@ function capitalizeText(text) {
 /** Shortens an SR28 description and writes its upper-case brand names in title case. */
 export function formatUsdaName(description) {
   const suffix = /^cereals ready-to-eat(?!.*cereal)/i.test(description) ? ' (cereal)' : '';
-  const name = NAME_REPLACEMENTS.reduce(
-    (text, [pattern, replacement]) => text.replace(pattern, replacement),
-    description.replace(GROUP_PREFIX, ''),
-  ).replace(/[A-Z][A-Z']+/g, (word) =>
-    ACRONYMS.has(word) ? word : capitalizeText(word.toLowerCase()),
+  const name = applyReplacements(description.replace(GROUP_PREFIX, ''), NAME_REPLACEMENTS).replace(
+    /[A-Z][A-Z']+/g,
+    (word) => (ACRONYMS.has(word) ? word : capitalizeText(word.toLowerCase())),
   );
-  return capitalizeText(name.trim()) + suffix;
+  return capitalizeText(name) + suffix;
 }
 
 /** Returns "cup" for "1 cup", "½ cup" for ".5 cup" and "3 oz" for "3 oz". */
 export function formatUsdaPortionName(label) {
-  const [, amountText, unit] = label.trim().match(/^([\d.]+)\s+(.*)$/);
+  const shortLabel = applyReplacements(label, PORTION_REPLACEMENTS);
+  const [, amountText, unit] = shortLabel.match(/^([\d.]+) (.*)$/);
   const amount = Number(amountText);
   return amount === 1 ? unit : `${FRACTIONS[amount] ?? amount} ${unit}`;
 }

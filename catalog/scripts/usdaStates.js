@@ -1,33 +1,38 @@
 // SR28 has no column for the state of a food, so it is read from the description.
 import { isUnprepared } from '../../mobile/domain/foods/catalog';
 
-const UNCOOKED = /\b(unprepared|uncooked|not prepared|unbaked|undiluted|not reconstituted)\b/;
+const UNCOOKED =
+  /\b(unprepared|uncooked|not prepared|unbaked|undiluted|not reconstituted|as purchased)\b/;
 const COOKED =
   /\b(cooked|boiled|baked|roasted|braised|broiled|grilled|fried|steamed|stewed|microwaved|heated|sauteed)\b/;
 const MADE_UP = /\b(prepared|prep|reconstituted|diluted|brewed|ready-to-(eat|drink|serve|feed))\b/;
-const DRY = /\b(dry|dehydrated|powder)\b(?! (curd|roasted|heat))|, mix\b/;
+const DRY =
+  /\b(dry|dehydrated|powder(ed)?)\b(?! (curd|roasted|heat))|(,|cocoa) mix\b|(coffee|tea).*instant|^(nuts, |seeds, )?\w+ flour/;
 const NEEDS_PREPARATION = /\b(dough|frozen concentrate|liquid concentrate)\b|soup.*condensed/;
 const DRY_AS_EATEN = /wine|salami|sausage|cheese, |dry-roasted/;
+const READY_GRAIN = /canned|puffed|crunchy|chow mein/;
 const STARCHY_VEGETABLE = /potato|yam|taro|cassava|plantain|corn|beans|peas|squash|pumpkin|root/;
 const DRIED_STAPLE_CATEGORIES = ['vegetables', 'dairy'];
 
 function classifyRawFood(text, category) {
-  const isProduce = category === 'fruit' || category === 'vegetables' || /^(nuts|seeds)/.test(text);
+  const isProduce =
+    category === 'fruit' || category === 'vegetables' || /^(nuts|seeds)|erries/.test(text);
   return isProduce && !STARCHY_VEGETABLE.test(text) ? 'asEaten' : 'raw';
 }
 
 export function classifyUsdaState(description, category) {
   const text = description.toLowerCase();
   const isDry = DRY.test(text) && !DRY_AS_EATEN.test(text);
+  if (category === 'fruit' && /dried|dehydrated/.test(text)) return 'asEaten';
   if (UNCOOKED.test(text)) return isDry ? 'dry' : 'raw';
   if (/\braw\b/.test(text) && !/from raw/.test(text)) return classifyRawFood(text, category);
   if (MADE_UP.test(text)) return 'asEaten';
   if (isDry) return 'dry';
   if (COOKED.test(text)) return 'cooked';
   if (NEEDS_PREPARATION.test(text)) return 'raw';
-  if (/dried/.test(text) && DRIED_STAPLE_CATEGORIES.includes(category)) return 'dry';
+  if (/dried(?!.*in oil)/.test(text) && DRIED_STAPLE_CATEGORIES.includes(category)) return 'dry';
   // Grains and flours that name no preparation are listed as sold.
-  return category === 'grains' && !/canned/.test(text) ? 'dry' : 'asEaten';
+  return category === 'grains' && !READY_GRAIN.test(text) ? 'dry' : 'asEaten';
 }
 
 function listWords(food) {

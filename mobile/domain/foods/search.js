@@ -1,50 +1,111 @@
 import MiniSearch from 'minisearch';
 
-import {
-  getBundledFood,
-  loadCuratedFoodsById,
-  loadCuratedIndex,
-  loadUsdaIndex,
-} from './catalogBundle';
+import { getBundledFood, loadCuratedFoodsById, loadCuratedIndex } from './catalogBundle';
+import { USDA_ID_PREFIX } from './catalogRows';
 import { memoizeLoader } from './memoizeLoader';
 import { createNameDocument, NAME_INDEX_OPTIONS } from './searchDocuments';
-import { findNameMatches, findWordMatches } from './searchMatches';
-import { replaceBritishWords, splitTokens } from './searchText';
+import { findEndingMatches, findNameMatches, findTypoMatches } from './searchMatches';
+import { rankFoods } from './searchRanking';
+import { removeAmountWords, replaceBritishWords, splitTokens } from './searchText';
+import { findUsdaMatches } from './searchUsda';
 
 const DEFAULT_RESULT_LIMIT = 30;
+const MAX_QUERY_LENGTH = 100;
+
+/** An admin's edit replaces a bundled food, but is still found and ranked as that food was. */
+function inheritSearchFields(food) {
+  const bundledFood = food.custom ? undefined : getBundledFood(food.id);
+  if (!bundledFood) return food;
+  const { aliases, regionalAliases, popularity, eatenFormId } = bundledFood;
+  return { ...food, aliases, regionalAliases, popularity, eatenFormId };
+}
 
 /** Returns the bundled catalog with `extraFoods` added or replaced and `retiredFoodIds` removed. */
 export function createFoodLibrary({ extraFoods = [], retiredFoodIds = [] } = {}) {
   const retiredIds = new Set(retiredFoodIds);
-  const extraFoodsById = new Map(extraFoods.map((food) => [food.id, food]));
-  const loadExtraIndex = memoizeLoader(() => {
-    const index = new MiniSearch(NAME_INDEX_OPTIONS);
-    index.addAll([...extraFoodsById.values()].map((food) => createNameDocument(food)));
-    return index;
-  });
+  const loadExtraFoodsById = memoizeLoader(
+    () => new Map(extraFoods.map((food) => [food.id, inheritSearchFields(food)])),
+  );
+  // Holds the extra foods, and the USDA foods that the user eats, which then rank as curated ones.
+  const userIndex = new MiniSearch(NAME_INDEX_OPTIONS);
 
   function getFood(foodId) {
     if (retiredIds.has(foodId)) return undefined;
-    return extraFoodsById.get(foodId) ?? getBundledFood(foodId);
+    return loadExtraFoodsById().get(foodId) ?? getBundledFood(foodId);
   }
 
+  /** Returns the curated and extra foods of `category`, most popular first. */
   function listCategoryFoods(category) {
-    const foodIds = new Set([...loadCuratedFoodsById().keys(), ...extraFoodsById.keys()]);
+    const foodIds = new Set([...loadCuratedFoodsById().keys(), ...loadExtraFoodsById().keys()]);
     return [...foodIds].map(getFood).filter((food) => food?.category === category);
   }
 
-  function searchFoods(query, { limit = DEFAULT_RESULT_LIMIT } = {}) {
-    const tokens = replaceBritishWords(splitTokens(query));
-    const matches = [
-      ...findNameMatches(loadExtraIndex(), tokens),
-      ...findNameMatches(loadCuratedIndex(), tokens),
-      ...findWordMatches(loadUsdaIndex(), tokens, 0).slice(0, limit),
-    ]
+  function indexUserFoods(usedFoodIds) {
+    const usedUsdaIds = usedFoodIds.filter((foodId) => foodId.startsWith(USDA_ID_PREFIX));
+    const foodIds = new Set([...loadExtraFoodsById().keys(), ...usedUsdaIds]);
+    for (const foodId of foodIds) {
+      const food = !userIndex.has(foodId) && getFood(foodId);
+      if (food) userIndex.add(createNameDocument(food));
+    }
+    return foodIds;
+  }
+
+  function attachFoods(matches) {
+    return matches
       .map(({ id, score }) => ({ food: getFood(id), score }))
-      .filter(({ food }) => food)
-      .map(({ food, score }) => ({ food, score: score + (food.popularity ?? 0) }))
-      .sort((first, second) => second.score - first.score);
-    return [...new Set(matches.map(({ food }) => food))].slice(0, limit);
+      .filter(({ food }) => food);
+  }
+
+  /** Tries names, then USDA foods, then looser readings of the query until one finds a food. */
+  function findMatches(tokens, { languageTag, limit, userFoodIds }) {
+    const searchIndexes = (findInIndex, ...parameters) =>
+      attachFoods([
+        ...findInIndex(userIndex, ...parameters).filter(({ id }) => userFoodIds.has(id)),
+        ...findInIndex(loadCuratedIndex(), ...parameters).filter(({ id }) => !userFoodIds.has(id)),
+      ]);
+    const americanTokens = replaceBritishWords(tokens);
+    const foodTokens = removeAmountWords(americanTokens);
+
+    const matches = searchIndexes(findNameMatches, tokens, languageTag);
+    if (americanTokens.join() !== tokens.join()) {
+      matches.push(...searchIndexes(findNameMatches, americanTokens, languageTag));
+    }
+    if (matches.length === 0 && foodTokens.length < americanTokens.length) {
+      matches.push(...searchIndexes(findNameMatches, foodTokens, languageTag));
+    }
+    if (new Set(matches.map(({ food }) => food)).size >= limit) return matches;
+
+    const usdaMatches = findUsdaMatches(americanTokens, limit);
+    if (matches.length > 0 || usdaMatches.some(({ isWholeWord }) => isWholeWord)) {
+      return [...matches, ...attachFoods(usdaMatches)];
+    }
+
+    let looseMatches = searchIndexes(findTypoMatches, foodTokens, 1);
+    looseMatches.push(...attachFoods(usdaMatches));
+    if (looseMatches.length === 0) looseMatches = searchIndexes(findTypoMatches, foodTokens, 2);
+    if (looseMatches.length === 0) looseMatches = searchIndexes(findEndingMatches, foodTokens);
+    return looseMatches;
+  }
+
+  function searchFoods(
+    query,
+    {
+      languageTag = 'en',
+      favouriteFoodIds = [],
+      useCountsByFoodId = {},
+      limit = DEFAULT_RESULT_LIMIT,
+    } = {},
+  ) {
+    const tokens = splitTokens(query.trim().slice(0, MAX_QUERY_LENGTH));
+    if (tokens.length === 0) return [];
+    const userFoodIds = indexUserFoods([...favouriteFoodIds, ...Object.keys(useCountsByFoodId)]);
+    const matches = findMatches(tokens, { languageTag, limit, userFoodIds });
+    const preferences = {
+      favouriteIds: new Set(favouriteFoodIds),
+      useCountsByFoodId,
+      isChineseReader: languageTag.startsWith('zh'),
+    };
+    return rankFoods(matches, preferences).slice(0, limit);
   }
 
   return { getFood, listCategoryFoods, searchFoods };

@@ -4,11 +4,34 @@ import { joinTokens, splitTokens, stemWord } from './searchText';
 const PARENTHESES = /\s*[(（].*?[)）]/g;
 const QUALIFIED_NAME = /^([^,（]+)(?:, |（)([^,，(）]+)/;
 
-const TERM_OPTIONS = { tokenize: (text) => text.split(' '), processTerm: (term) => term };
+// Shorter Latin text starts too many words to be searched within the time of a keystroke.
+export const MIN_WORD_LENGTH = 3;
+const CHINESE_BUCKET_COUNT = 32;
+
+/**
+ * MiniSearch's radix tree scans a node's children linearly, and Chinese terms start with about 900
+ * different characters. The prefix spreads them over buckets, on a branch that fuzzy search prunes.
+ */
+export function encodeTerm(term) {
+  if (!containsChinese(term.charAt(0))) return term;
+  const bucket = (term.charCodeAt(0) % CHINESE_BUCKET_COUNT).toString(CHINESE_BUCKET_COUNT);
+  return `###${bucket}${term}`;
+}
+
+const TERM_OPTIONS = { tokenize: (text) => text.split(' '), processTerm: encodeTerm };
 
 export const NAME_INDEX_OPTIONS = {
   ...TERM_OPTIONS,
-  fields: ['names', 'baseNames', 'endings', 'pinyin', 'pinyinEndings', 'initials', 'words'],
+  fields: [
+    'names',
+    'baseNames',
+    'regionalNames',
+    'endings',
+    'pinyin',
+    'pinyinEndings',
+    'initials',
+    'words',
+  ],
 };
 export const USDA_INDEX_OPTIONS = { ...TERM_OPTIONS, fields: ['words'] };
 
@@ -30,6 +53,16 @@ function listEndings(tokens) {
   return tokens.slice(1).map((token, index) => tokens.slice(index + 1));
 }
 
+export function createRegionalTerm(tokens, languageTag) {
+  return `${languageTag}:${joinTokens(tokens)}`;
+}
+
+/** `alias` has the form "chips@en-GB". */
+function parseRegionalAlias(alias) {
+  const [name, languageTag] = alias.split('@');
+  return createRegionalTerm(splitTokens(name), languageTag);
+}
+
 /** Returns the terms of a curated or user's food. `readPinyin` maps tokens to syllables. */
 export function createNameDocument(food, readPinyin = convertToPinyin) {
   const displayNames = [food.name, food.nameZh].filter(Boolean);
@@ -43,6 +76,7 @@ export function createNameDocument(food, readPinyin = convertToPinyin) {
     id: food.id,
     names: joinTerms(nameTokens.map(joinTokens)),
     baseNames: joinTerms(baseNames.map(splitTokens).map(joinTokens)),
+    regionalNames: joinTerms((food.regionalAliases ?? []).map(parseRegionalAlias)),
     endings: joinTerms(shortNames.map(splitTokens).flatMap(listEndings).map(joinTokens)),
     pinyin: joinTerms(readings.map(joinTokens)),
     pinyinEndings: joinTerms(readings.flatMap(listEndings).map(joinTokens)),
@@ -51,6 +85,10 @@ export function createNameDocument(food, readPinyin = convertToPinyin) {
   };
 }
 
+export function removeShortWords(tokens) {
+  return tokens.filter((token) => token.length >= MIN_WORD_LENGTH);
+}
+
 export function createUsdaDocument(food) {
-  return { id: food.id, words: joinTerms(splitTokens(food.name).map(stemWord)) };
+  return { id: food.id, words: joinTerms(removeShortWords(splitTokens(food.name)).map(stemWord)) };
 }

@@ -6,6 +6,9 @@ const TOKEN = /[\u3400-\u9fff]|[a-z0-9\u00df-\u1fff\u3040-\u30ff]+/g;
 const ACCENTS_AND_APOSTROPHES = /[\u0300-\u036f'’]/g;
 const STOP_WORDS = new Set(['and', 'with', 'of', 'in', 'on', 'the', 'or']);
 
+const AMOUNT_WORD =
+  /^(\d+(g|ml|oz)?|g|ml|oz|an?|one|two|half|some|small|medium|large|big|fresh|plain|homemade|(bowl|bottle|can|cup|glass|piece|plate|slice)e?s?)$/;
+
 const AMERICAN_WORDS = new Map([
   ['aubergine', 'eggplant'],
   ['bbq', 'barbecue'],
@@ -29,6 +32,7 @@ const AMERICAN_WORDS = new Map([
   ['treacle', 'molasses'],
   ['veg', 'vegetable'],
   ['veggi', 'vegetable'],
+  ['venison', 'deer'],
   ['wholemeal', 'whole wheat'],
   ['yoghurt', 'yogurt'],
 ]);
@@ -45,7 +49,8 @@ export function splitTokens(text) {
 export function stemWord(word) {
   if (word.length < 4) return word;
   return word
-    .replace(/(o|ch|sh|ss|x)es$/, '$1')
+    .replace(/oes?$/, 'o')
+    .replace(/(ch|sh|ss|x)es$/, '$1')
     .replace(/([^su])s$/, '$1')
     .replace(/(.[^aeiou])(ie|y)$/, '$1i');
 }
@@ -58,4 +63,10 @@ export function joinTokens(tokens) {
 /** Returns `tokens` with British words and variant spellings replaced by the catalog's words. */
 export function replaceBritishWords(tokens) {
   return tokens.flatMap((token) => AMERICAN_WORDS.get(stemWord(token))?.split(' ') ?? token);
+}
+
+/** Returns "toast" for "2 slices toast", or `tokens` unchanged if no other word remains. */
+export function removeAmountWords(tokens) {
+  const foodTokens = tokens.filter((token) => !AMOUNT_WORD.test(token));
+  return foodTokens.length > 0 ? foodTokens : tokens;
 }
