@@ -4,10 +4,9 @@ import { getBundledFood, loadCuratedFoodsById, loadCuratedIndex } from './catalo
 import { USDA_ID_PREFIX } from './catalogRows';
 import { memoizeLoader } from './memoizeLoader';
 import { createNameDocument, NAME_INDEX_OPTIONS } from './searchDocuments';
-import { findEndingMatches, findNameMatches, findTypoMatches } from './searchMatches';
 import { rankFoods } from './searchRanking';
-import { removeAmountWords, replaceBritishWords, splitTokens } from './searchText';
-import { findUsdaMatches } from './searchUsda';
+import { findMatches } from './searchStages';
+import { splitTokens } from './searchText';
 
 const DEFAULT_RESULT_LIMIT = 30;
 const MAX_QUERY_LENGTH = 100;
@@ -56,37 +55,6 @@ export function createFoodLibrary({ extraFoods = [], retiredFoodIds = [] } = {})
       .filter(({ food }) => food);
   }
 
-  /** Tries names, then USDA foods, then looser readings of the query until one finds a food. */
-  function findMatches(tokens, { languageTag, limit, userFoodIds }) {
-    const searchIndexes = (findInIndex, ...parameters) =>
-      attachFoods([
-        ...findInIndex(userIndex, ...parameters).filter(({ id }) => userFoodIds.has(id)),
-        ...findInIndex(loadCuratedIndex(), ...parameters).filter(({ id }) => !userFoodIds.has(id)),
-      ]);
-    const americanTokens = replaceBritishWords(tokens);
-    const foodTokens = removeAmountWords(americanTokens);
-
-    const matches = searchIndexes(findNameMatches, tokens, languageTag);
-    if (americanTokens.join() !== tokens.join()) {
-      matches.push(...searchIndexes(findNameMatches, americanTokens, languageTag));
-    }
-    if (matches.length === 0 && foodTokens.length < americanTokens.length) {
-      matches.push(...searchIndexes(findNameMatches, foodTokens, languageTag));
-    }
-    if (new Set(matches.map(({ food }) => food)).size >= limit) return matches;
-
-    const usdaMatches = findUsdaMatches(americanTokens, limit);
-    if (matches.length > 0 || usdaMatches.some(({ isWholeWord }) => isWholeWord)) {
-      return [...matches, ...attachFoods(usdaMatches)];
-    }
-
-    let looseMatches = searchIndexes(findTypoMatches, foodTokens, 1);
-    looseMatches.push(...attachFoods(usdaMatches));
-    if (looseMatches.length === 0) looseMatches = searchIndexes(findTypoMatches, foodTokens, 2);
-    if (looseMatches.length === 0) looseMatches = searchIndexes(findEndingMatches, foodTokens);
-    return looseMatches;
-  }
-
   function searchFoods(
     query,
     {
@@ -99,7 +67,12 @@ export function createFoodLibrary({ extraFoods = [], retiredFoodIds = [] } = {})
     const tokens = splitTokens(query.trim().slice(0, MAX_QUERY_LENGTH));
     if (tokens.length === 0) return [];
     const userFoodIds = indexUserFoods([...favouriteFoodIds, ...Object.keys(useCountsByFoodId)]);
-    const matches = findMatches(tokens, { languageTag, limit, userFoodIds });
+    const searchIndexes = (findInIndex) =>
+      attachFoods([
+        ...findInIndex(userIndex).filter(({ id }) => userFoodIds.has(id)),
+        ...findInIndex(loadCuratedIndex()).filter(({ id }) => !userFoodIds.has(id)),
+      ]);
+    const matches = findMatches(tokens, { searchIndexes, attachFoods, languageTag, limit });
     const preferences = {
       favouriteIds: new Set(favouriteFoodIds),
       useCountsByFoodId,

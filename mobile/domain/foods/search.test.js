@@ -72,9 +72,21 @@ test.each(['', '   ', '?!', '🍕', 'xyzzy', 'constructor', 'q'.repeat(5000)])(
   },
 );
 
+test.each([
+  ['dried banana', 'banana'],
+  ['keto bread', 'white-bread'],
+  ['无糖月饼', 'mooncake'],
+])('does not offer the ordinary food for "%s"', (query, ordinaryFoodId) => {
+  expect(searchFoodIds(query)).not.toContain(ordinaryFoodId);
+});
+
 describe('USDA foods', () => {
   test('finds a food that only USDA lists', () => {
     expect(library.searchFoods('apple strudel')[0].name).toBe('Strudel, apple');
+  });
+
+  test('ranks a food above a USDA product that only has its flavour', () => {
+    expect(searchFoodIds('vanilla milkshake')[0]).toBe('milkshake');
   });
 
   test('ranks them below every curated food', () => {

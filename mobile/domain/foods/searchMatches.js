@@ -1,7 +1,7 @@
 // Each function returns matches of { id, score }. A food may occur more than once.
 import { containsChinese, convertToPinyin } from './searchChinese';
 import { createRegionalTerm, encodeTerm, MIN_WORD_LENGTH } from './searchDocuments';
-import { joinTokens, stemWord } from './searchText';
+import { isCarbModifier, joinTokens, stemWord } from './searchText';
 
 // The score of a query that equals a term of the field.
 const EXACT_SCORES = {
@@ -152,7 +152,7 @@ export function findTypoMatches(index, tokens, maxEditCount) {
 /** Finds the longest name that ends the query, which is its head noun: 米饭 in 一碗米饭. */
 export function findEndingMatches(index, tokens) {
   const ending = tokens.slice(1);
-  if (ending.join('').length < 2) return [];
+  if (isCarbModifier(tokens[0]) || ending.join('').length < 2) return [];
   const results = index.search(joinTokens(ending), { fields: ['names', 'baseNames'] });
   if (results.length === 0) return findEndingMatches(index, ending);
   return results.map(({ id }) => ({ id, score: ENDING_SCORE }));

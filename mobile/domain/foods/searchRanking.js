@@ -3,9 +3,9 @@ import { isUnprepared } from './catalog';
 const BONUS_PER_POPULARITY_LEVEL = 7;
 const UNPREPARED_PENALTY = 15;
 const CUSTOM_BONUS = 25;
-const FAVOURITE_BONUS = 30;
-const RECENT_BONUS = 15;
-const BONUS_PER_USE = 2;
+const FAVOURITE_BONUS = 35;
+const RECENT_BONUS = 25;
+const BONUS_PER_USE = 1;
 const MAX_COUNTED_USES = 8;
 const MIN_SCORE_GAP = 0.01;
 

@@ -9,6 +9,9 @@ const STOP_WORDS = new Set(['and', 'with', 'of', 'in', 'on', 'the', 'or']);
 const AMOUNT_WORD =
   /^(\d+(g|ml|oz)?|g|ml|oz|an?|one|two|half|some|small|medium|large|big|fresh|plain|homemade|(bowl|bottle|can|cup|glass|piece|plate|slice)e?s?)$/;
 
+const CARB_MODIFIER =
+  /^(diet|zero|free|no|low|light|lite|keto|sugar(free|less)?|(un)?sweetened|candied|dry|dried|raw|uncooked|breaded|battered|[无低少零糖干生炸])$/;
+
 const AMERICAN_WORDS = new Map([
   ['aubergine', 'eggplant'],
   ['bbq', 'barbecue'],
@@ -63,6 +66,11 @@ export function joinTokens(tokens) {
 /** Returns `tokens` with British words and variant spellings replaced by the catalog's words. */
 export function replaceBritishWords(tokens) {
   return tokens.flatMap((token) => AMERICAN_WORDS.get(stemWord(token))?.split(' ') ?? token);
+}
+
+/** Returns whether `token` changes the carbohydrate of the food that it precedes. */
+export function isCarbModifier(token) {
+  return CARB_MODIFIER.test(token);
 }
 
 /** Returns "toast" for "2 slices toast", or `tokens` unchanged if no other word remains. */

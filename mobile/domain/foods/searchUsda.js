@@ -2,7 +2,7 @@ import { getBundledFood, loadUsdaIndex } from './catalogBundle';
 import { containsChinese } from './searchChinese';
 import { removeShortWords } from './searchDocuments';
 import { searchWords } from './searchMatches';
-import { stemWord } from './searchText';
+import { splitTokens, stemWord } from './searchText';
 
 // Every score stays below zero, and so below every match of a curated or user's food.
 const BASE_SCORE = -100;
@@ -12,14 +12,20 @@ const PENALTY_PER_CHARACTER = 0.2;
 const CANDIDATES_PER_RESULT = 2;
 
 function scoreUsdaResult({ id, terms }, lastWord) {
-  const name = getBundledFood(id).name.toLowerCase();
+  const { name } = getBundledFood(id);
+  const [leadingWord] = splitTokens(name.split(' ', 1)[0]);
   const isWholeWord = terms.includes(lastWord);
-  const isLeadingWord = terms.includes(stemWord(name.split(/[ ,]/, 1)[0]));
+  const isLeadingWord = terms.includes(stemWord(leadingWord));
   const bonus = (isWholeWord ? WHOLE_WORD_BONUS : 0) + (isLeadingWord ? LEADING_WORD_BONUS : 0);
-  return { id, isWholeWord, score: BASE_SCORE + bonus - name.length * PENALTY_PER_CHARACTER };
+  return {
+    id,
+    isWholeWord,
+    isLeadingWord,
+    score: BASE_SCORE + bonus - name.length * PENALTY_PER_CHARACTER,
+  };
 }
 
-/** Returns matches of { id, score, isWholeWord } from which the best `limit` can be ranked. */
+/** Returns enough matches to rank the best `limit`, with the eaten forms of raw and dry ones. */
 export function findUsdaMatches(tokens, limit) {
   const words = removeShortWords(tokens);
   if (words.length === 0 || tokens.some(containsChinese)) return [];
