@@ -3,16 +3,13 @@ const ESM_PACKAGE_PREFIXES = [
   '@react-native',
   '@react-navigation',
   '@reduxjs/toolkit',
-  'd3-',
   'expo',
   'immer',
-  'internmap',
   'react-error-boundary',
   'react-native',
   'react-redux',
   'standard-navigation',
   'uuid',
-  'victory',
   'yaml',
 ];
 
@@ -22,6 +19,8 @@ process.env.TZ = 'America/Sao_Paulo';
 module.exports = {
   preset: 'jest-expo',
   clearMocks: true,
+  // victory-native imports ES module builds, whose CommonJS equivalents need no transform.
+  moduleNameMapper: { '^(victory-[a-z-]+)/es$': '$1' },
   setupFilesAfterEnv: ['./test/setup.js'],
   testTimeout: 60_000,
   transform: { '\\.mjs$': 'babel-jest' },

@@ -1,4 +1,4 @@
-import { getEntryDay } from './time';
+import { DAY_MS, getEntryClockMs, getEntryDay } from './time';
 
 export function isReading(entry) {
   return entry.type === 'glucose';
@@ -14,13 +14,23 @@ export function compareEntryTimes(first, second) {
   return first.time < second.time ? -1 : 1;
 }
 
+/** Returns the entry with the latest instant, or null if `entries` is empty. */
+export function findNewestEntry(entries) {
+  if (entries.length === 0) return null;
+  return entries.reduce((newest, entry) => (entry.time >= newest.time ? entry : newest));
+}
+
 /** Returns a map from the patient's local day to its entries, which keep their order. */
 export function groupEntriesByDay(entries) {
-  const entriesByDay = new Map();
+  // Formatting a date is slow, so it is done once a day instead of once an entry.
+  const entriesByDayNumber = new Map();
   for (const entry of entries) {
-    const day = getEntryDay(entry);
-    if (entriesByDay.has(day)) entriesByDay.get(day).push(entry);
-    else entriesByDay.set(day, [entry]);
+    const dayNumber = Math.floor(getEntryClockMs(entry) / DAY_MS);
+    const dayEntries = entriesByDayNumber.get(dayNumber);
+    if (dayEntries) dayEntries.push(entry);
+    else entriesByDayNumber.set(dayNumber, [entry]);
   }
-  return entriesByDay;
+  return new Map(
+    [...entriesByDayNumber.values()].map((dayEntries) => [getEntryDay(dayEntries[0]), dayEntries]),
+  );
 }

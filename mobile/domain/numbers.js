@@ -28,6 +28,23 @@ export function roundToDecimals(value, decimalCount) {
   return Math.round(value * factor) / factor;
 }
 
+export function computeSum(values) {
+  return values.reduce((sum, value) => sum + value, 0);
+}
+
+/** Returns the arithmetic mean, or null if `values` is empty. */
+export function computeMean(values) {
+  return values.length === 0 ? null : computeSum(values) / values.length;
+}
+
+/** Returns `[minimum, maximum]`. Spreading into Math.max overflows the stack on a long log. */
+export function computeExtent(values) {
+  return [
+    values.reduce((minimum, value) => Math.min(minimum, value), Infinity),
+    values.reduce((maximum, value) => Math.max(maximum, value), -Infinity),
+  ];
+}
+
 /** Formats `value` with at most `maxDecimalCount` decimals and no trailing zeros. */
 export function formatDecimal(value, maxDecimalCount) {
   return String(roundToDecimals(value, maxDecimalCount));

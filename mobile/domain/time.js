@@ -14,9 +14,20 @@ export function createEntryTime(date) {
   return { time: date.toISOString(), utcOffsetMinutes: 0 - date.getTimezoneOffset() };
 }
 
+/** Returns the timestamp whose UTC fields are the patient's local date and time at the entry. */
+export function getEntryClockMs({ time, utcOffsetMinutes }) {
+  return Date.parse(time) + utcOffsetMinutes * MINUTE_MS;
+}
+
 /** Returns the patient's local day at the entry, whatever the viewer's time zone. */
-export function getEntryDay({ time, utcOffsetMinutes }) {
-  return getUtcDay(Date.parse(time) + utcOffsetMinutes * MINUTE_MS);
+export function getEntryDay(entry) {
+  return getUtcDay(getEntryClockMs(entry));
+}
+
+/** Returns the patient's local time of day in hours: 13.5 for 13:30. */
+export function getEntryHour(entry) {
+  const clockMs = getEntryClockMs(entry);
+  return (clockMs - Math.floor(clockMs / DAY_MS) * DAY_MS) / HOUR_MS;
 }
 
 /** Returns the day of `date` in this phone's time zone. */
@@ -42,4 +53,13 @@ export function countDaysBetween(firstDay, lastDay) {
 export function listDays(firstDay, lastDay) {
   const length = countDaysBetween(firstDay, lastDay) + 1;
   return Array.from({ length }, (_, index) => addDays(firstDay, index));
+}
+
+/** Returns the first and last day of the month that contains `day`. */
+export function getMonthRange(day) {
+  const [year, month] = day.split('-').map(Number);
+  return {
+    firstDay: getUtcDay(Date.UTC(year, month - 1, 1)),
+    lastDay: getUtcDay(Date.UTC(year, month, 0)),
+  };
 }

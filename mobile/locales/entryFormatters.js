@@ -1,3 +1,4 @@
+import { MISSING_VALUE } from './formatters';
 import { classifyForDisplay } from '../domain/glucose/classification';
 import { formatGlucose } from '../domain/glucose/units';
 import { CARBS_LIMITS, INSULIN_LIMITS, KETONES_LIMITS } from '../domain/limits';
@@ -5,7 +6,12 @@ import { formatDecimal } from '../domain/numbers';
 
 // Each quantity is `{ value, unit }`, the props of the Quantity component.
 
+export function joinQuantity({ value, unit }) {
+  return unit ? `${value} ${unit}` : value;
+}
+
 export function formatGlucoseQuantity(t, glucoseMmol, unit) {
+  if (glucoseMmol === null) return { value: MISSING_VALUE };
   return { value: formatGlucose(glucoseMmol, unit), unit: t(`common.units.${unit}`) };
 }
 
@@ -50,4 +56,19 @@ export function formatEntryTitle(t, entry, profile) {
     return entry.mealItems.map((item) => item.name).join(' + ');
   }
   return t(`common.entryTypes.${entry.type}`);
+}
+
+export function formatGlucoseRange(lowMmol, highMmol, unit) {
+  return `${formatGlucose(lowMmol, unit)}–${formatGlucose(highMmol, unit)}`;
+}
+
+/** Names the lowest and highest of `readings`, with the word for one beyond a device's limit. */
+export function formatReadingExtremes(t, readings, unit) {
+  const sortedReadings = [...readings].sort(
+    (first, second) => first.glucoseMmol - second.glucoseMmol,
+  );
+  return t('log.readingExtremes', {
+    lowest: formatEntryQuantity(t, sortedReadings[0], unit).value,
+    highest: joinQuantity(formatEntryQuantity(t, sortedReadings.at(-1), unit)),
+  });
 }

@@ -2,7 +2,10 @@ import 'moment/locale/zh-cn';
 
 import moment from 'moment';
 
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../domain/time';
+import { floorPercent } from '../domain/numbers';
+import { DAY_MS, getEntryClockMs, HOUR_MS, MINUTE_MS } from '../domain/time';
+
+export const MISSING_VALUE = '–';
 
 function formatMoment(t, value, formatName) {
   return value.locale(t('common.formats.momentLocale')).format(t(`common.formats.${formatName}`));
@@ -19,8 +22,26 @@ export function formatInstant(t, instant, formatName = 'dateTime') {
 }
 
 /** Formats the patient's local clock time at the entry. */
-export function formatEntryTime({ time, utcOffsetMinutes }) {
-  return new Date(Date.parse(time) + utcOffsetMinutes * MINUTE_MS).toISOString().slice(11, 16);
+export function formatEntryTime(entry) {
+  return new Date(getEntryClockMs(entry)).toISOString().slice(11, 16);
+}
+
+/** Formats a whole `hour` from 0 to 24 as a clock time. */
+export function formatHour(hour) {
+  return `${String(hour).padStart(2, '0')}:00`;
+}
+
+export function formatDayRange(t, { firstDay, lastDay }) {
+  return `${formatDay(t, firstDay, 'short')} – ${formatDay(t, lastDay, 'short')}`;
+}
+
+export function formatTimeInRange(inRangePercent) {
+  return inRangePercent === null ? MISSING_VALUE : `${floorPercent(inRangePercent)}%`;
+}
+
+/** Formats a percentage outside the range. A single low is never displayed as 0%. */
+export function formatTimeOutOfRange(percent) {
+  return percent > 0 && percent < 1 ? '<1%' : `${Math.round(percent)}%`;
 }
 
 /** Formats the time since `instant`. Minutes are kept for hours, since insulin acts that long. */

@@ -1,4 +1,5 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { createContext, useCallback, useContext, useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import { useDataLayer } from './dependencies';
@@ -7,14 +8,19 @@ import { selectUserId } from './sessionSlice';
 /** A count of pending entries stops here, so that a large import is not read just to count it. */
 export const MAX_COUNTED_PENDING_ENTRIES = 100;
 
+/**
+ * Replaces the phone's storage as the source of useLogViewQuery. The value is a memoised object with
+ * `listEntries(firstDay, lastDay)`, which resolves as LogRepository's does. A new object reloads.
+ */
+export const LogSourceContext = createContext(null);
+
 /** @returns {import('../storage/logRepository').LogRepository} */
 export function useLogRepository(profileId) {
   const userId = useSelector(selectUserId);
   return useDataLayer().logRepositories.getRepository(userId, profileId);
 }
 
-function useRepositoryQuery(profileId, loadData, version) {
-  const repository = useLogRepository(profileId);
+function useRepositoryQuery(repository, loadData, version) {
   const [result, setResult] = useState(null);
   const [retryCount, setRetryCount] = useState(0);
 
@@ -42,12 +48,26 @@ function useRepositoryQuery(profileId, loadData, version) {
  */
 export function useLogQuery(profileId, loadData) {
   const version = useSelector((state) => state.sync.entryVersions[profileId]);
-  return useRepositoryQuery(profileId, loadData, version);
+  return useRepositoryQuery(useLogRepository(profileId), loadData, version);
+}
+
+/**
+ * useLogQuery for a view inside a screen. It reads from LogSourceContext if that is set, and defers
+ * reloading until the screen is focused.
+ */
+export function useLogViewQuery(profileId, loadData) {
+  const repository = useLogRepository(profileId);
+  const logSource = useContext(LogSourceContext) ?? repository;
+  const version = useSelector((state) => state.sync.entryVersions[profileId]);
+  const isFocused = useIsFocused();
+  const [focusedVersion, setFocusedVersion] = useState(version);
+  if (isFocused && focusedVersion !== version) setFocusedVersion(version);
+  return useRepositoryQuery(logSource, loadData, focusedVersion);
 }
 
 export function useLogEntries(profileId, firstDay, lastDay) {
   const loadEntries = useCallback((log) => log.listEntries(firstDay, lastDay), [firstDay, lastDay]);
-  return useLogQuery(profileId, loadEntries);
+  return useLogViewQuery(profileId, loadEntries);
 }
 
 async function loadSyncStatus(repository) {
@@ -62,5 +82,5 @@ async function loadSyncStatus(repository) {
 /** Queries `{ pendingCount, failedEntries, lastSyncedAt }`. */
 export function useSyncStatus(profileId) {
   const version = useSelector((state) => state.sync.statusVersions[profileId]);
-  return useRepositoryQuery(profileId, loadSyncStatus, version);
+  return useRepositoryQuery(useLogRepository(profileId), loadSyncStatus, version);
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
+import { FirstDownloadNotice } from './FirstDownloadNotice';
 import { useSyncStatus } from '../../store/logHooks';
 import { selectIsSessionExpired, selectSyncErrorCode } from '../../store/syncSlice';
 import { IconBadge } from '../IconBadge';
@@ -9,7 +10,7 @@ import { ListCard } from '../ListCard';
 import { ListRow } from '../ListRow';
 import { ErrorNotice } from '../Notice';
 
-/** Shows a sync problem that needs the user's action, and otherwise nothing. */
+/** Shows a sync problem that needs the user's action, or that the log is partial, or nothing. */
 export function SyncNotice({ profileId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -30,7 +31,7 @@ export function SyncNotice({ profileId }) {
     );
   }
   if (errorCode?.startsWith('storage_')) return <ErrorNotice error={{ code: errorCode }} />;
-  if (!failedCount) return null;
+  if (!failedCount) return <FirstDownloadNotice profileId={profileId} />;
   return (
     <ListCard tone="danger">
       <ListRow

@@ -12,6 +12,11 @@ export function classifyGlucose(glucoseMmol) {
   return 'veryHigh';
 }
 
+/** Returns whether the reading is in the fixed low or very low band, whatever the target. */
+export function isLowReading({ glucoseMmol }) {
+  return convertMmolToMgdl(glucoseMmol) < BAND_LIMITS_MGDL.low;
+}
+
 /** Returns low, inRange or high against a profile's inclusive target range. */
 export function classifyAgainstTarget(glucoseMmol, { targetLow, targetHigh }) {
   const glucoseMgdl = convertMmolToMgdl(glucoseMmol);

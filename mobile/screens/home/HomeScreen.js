@@ -1,80 +1,79 @@
-import { useCallback } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { HomeHeader } from './HomeHeader';
+import { FirstReadingCard } from './FirstReadingCard';
+import { KeyFigureCards } from './KeyFigureCards';
+import { LastInsulinRow } from './LastInsulinRow';
 import { LatestReadingCard } from './LatestReadingCard';
+import { useHomeSummary } from './useHomeSummary';
+import { HomeHeader } from './HomeHeader';
 import { QuickActions } from './QuickActions';
-import { TimeInRangeCard } from './TimeInRangeCard';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
+import { SyncStateLine } from './SyncStateLine';
 import { FloatingButton } from '../../components/FloatingButton';
 import { SyncNotice } from '../../components/log/SyncNotice';
+import { ListCard } from '../../components/ListCard';
 import { QueryState } from '../../components/QueryState';
+import { ChartSkeleton } from '../../components/Skeleton';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
-import { ChartSkeleton } from '../../components/Skeleton';
 import { useNow } from '../../components/useNow';
-import { isReading } from '../../domain/entries';
-import { computeGlucoseStatistics } from '../../domain/glucose/statistics';
-import { getLocalDay } from '../../domain/time';
-import { useLogQuery } from '../../store/logHooks';
+import { canEditLog } from '../../domain/profiles';
 import { selectActiveProfile } from '../../store/sessionSlice';
 import { syncAccount } from '../../store/syncThunks';
 
-async function loadHomeData(repository, profile, today) {
-  const todayReadings = (await repository.listEntries(today, today)).filter(isReading);
-  return {
-    latestReading: await repository.findLatestEntry(isReading),
-    todayStatistics: computeGlucoseStatistics(todayReadings, profile),
-  };
-}
-
-function FirstReadingCard({ onAddReading }) {
-  const { t } = useTranslation();
-  return (
-    <Card>
-      <EmptyState icon="water" title={t('home.empty.title')} message={t('home.empty.message')}>
-        <Button icon="add" label={t('home.empty.action')} onPress={onAddReading} />
-      </EmptyState>
-    </Card>
-  );
-}
-
-export function HomeScreen({ navigation }) {
+function ProfileHome({ profile }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const profile = useSelector(selectActiveProfile);
+  const navigation = useNavigation();
   const now = useNow();
-  const today = getLocalDay(now);
-  const loadData = useCallback((log) => loadHomeData(log, profile, today), [profile, today]);
-  const homeQuery = useLogQuery(profile.id, loadData);
+  const summaryQuery = useHomeSummary(profile);
+  const summary = summaryQuery.currentData;
 
-  const addEntry = (type) => navigation.navigate('AddEntry', { profileId: profile.id, type });
-  const addReading = () => addEntry('glucose');
+  const addReading = canEditLog(profile)
+    ? () => navigation.navigate('AddEntry', { profileId: profile.id, type: 'glucose' })
+    : undefined;
 
   return (
     <Screen
       header={<HomeHeader profile={profile} now={now} />}
-      floatingButton={<FloatingButton label={t('entry.title')} onPress={addReading} />}
+      floatingButton={
+        addReading && <FloatingButton label={t('entry.title')} onPress={addReading} />
+      }
     >
       <ScrollBody onRefresh={() => dispatch(syncAccount())}>
         <SyncNotice profileId={profile.id} />
-        <QueryState query={homeQuery} skeleton={<ChartSkeleton />}>
-          {({ latestReading, todayStatistics }) => (
-            <>
-              {latestReading ? (
-                <LatestReadingCard reading={latestReading} profile={profile} now={now} />
-              ) : (
-                <FirstReadingCard onAddReading={addReading} />
-              )}
-              <QuickActions onAddEntry={addEntry} />
-              <TimeInRangeCard statistics={todayStatistics} />
-            </>
-          )}
+        <QueryState query={summaryQuery} skeleton={<ChartSkeleton />}>
+          {({ latestReading, recentEntries }) =>
+            latestReading ? (
+              <LatestReadingCard
+                reading={latestReading}
+                recentEntries={recentEntries}
+                profile={profile}
+                now={now}
+              />
+            ) : (
+              <FirstReadingCard onAddReading={addReading} />
+            )
+          }
         </QueryState>
+        <QuickActions profile={profile} />
+        {summary?.latestReading && (
+          <KeyFigureCards todayStatistics={summary.todayStatistics} hba1c={summary.hba1c} />
+        )}
+        {summary?.lastInsulin && (
+          <ListCard>
+            <LastInsulinRow dose={summary.lastInsulin} profile={profile} now={now} />
+          </ListCard>
+        )}
+        <SyncStateLine profileId={profile.id} />
       </ScrollBody>
     </Screen>
   );
+}
+
+export function HomeScreen() {
+  const profile = useSelector(selectActiveProfile);
+  // The navigator removes this screen one render after the last profile is gone.
+  return profile ? <ProfileHome key={profile.id} profile={profile} /> : null;
 }

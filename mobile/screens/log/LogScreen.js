@@ -1,103 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { EmptyState } from '../../components/EmptyState';
 import { FloatingButton } from '../../components/FloatingButton';
 import { Header } from '../../components/Header';
-import { IconButton } from '../../components/IconButton';
-import { Column, Row } from '../../components/Layout';
-import { ListBody } from '../../components/ListBody';
-import { ListCardCell } from '../../components/ListCardCell';
-import { EntryRow } from '../../components/log/EntryRow';
+import { LOG_VIEWS, LogTabs } from '../../components/log/LogTabs';
 import { SyncNotice } from '../../components/log/SyncNotice';
+import { useDaySelection } from '../../components/log/useDaySelection';
 import { useSyncSummary } from '../../components/log/useSyncSummary';
-import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
-import { useNow } from '../../components/useNow';
-import { SPACING } from '../../constants/theme';
-import { addDays, getLocalDay } from '../../domain/time';
-import { formatDay, joinDetails } from '../../locales/formatters';
-import { useLogEntries } from '../../store/logHooks';
+import { canEditLog } from '../../domain/profiles';
+import { getLocalDay } from '../../domain/time';
 import { selectActiveProfile } from '../../store/sessionSlice';
 import { syncAccount } from '../../store/syncThunks';
 
-function DayPager({ day, today, onChange }) {
+function LogHeader({ profile, children }) {
   const { t } = useTranslation();
+  const subtitle = joinDetails([profile.name, useSyncSummary(profile.id)]);
   return (
-    <Row justify="space-between">
-      <IconButton
-        icon="chevron-back"
-        label={t('log.previousDay')}
-        onPress={() => onChange(addDays(day, -1))}
-      />
-      <Text variant="section" role="heading">
-        {day === today ? t('common.today') : formatDay(t, day)}
-      </Text>
-      <IconButton
-        icon="chevron-forward"
-        label={t('log.nextDay')}
-        disabled={day >= today}
-        onPress={() => onChange(addDays(day, 1))}
-      />
-    </Row>
+    <Header leading="none" title={t('log.title')} subtitle={subtitle}>
+      {children}
+    </Header>
   );
 }
 
-export function LogScreen({ navigation }) {
+function ProfileLog({ profile }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const profile = useSelector(selectActiveProfile);
+  const navigation = useNavigation();
   const profileId = profile.id;
-  const today = getLocalDay(useNow());
-  const [selectedDay, setSelectedDay] = useState(null);
-  const day = selectedDay ?? today;
-  const entriesQuery = useLogEntries(profileId, day, day);
-  const entries = [...(entriesQuery.currentData ?? [])].reverse();
-  const subtitle = joinDetails([profile.name, useSyncSummary(profileId)]);
+  const daySelection = useDaySelection(profileId);
+  const [viewName, setViewName] = useState('day');
+  const LogView = LOG_VIEWS[viewName];
+  const canEdit = canEditLog(profile);
+  const isDayVisible = viewName !== 'analysis';
 
-  const addEntry = () => navigation.navigate('AddEntry', { profileId });
-  const editEntry = (entry) => navigation.navigate('EditEntry', { profileId, entry });
+  function addEntry() {
+    const { day, today } = daySelection;
+    // The form works on this phone's clock, where a patient's past day can still be the future.
+    const isBackdated = isDayVisible && day < today && day < getLocalDay(new Date());
+    navigation.navigate('AddEntry', { profileId, day: isBackdated ? day : undefined });
+  }
+
+  function editEntry(entry) {
+    navigation.navigate('EditEntry', { profileId, entry });
+  }
 
   return (
     <Screen
-      header={<Header leading="none" title={t('log.title')} subtitle={subtitle} />}
-      floatingButton={<FloatingButton label={t('entry.title')} onPress={addEntry} />}
+      header={
+        <LogHeader profile={profile}>
+          <LogTabs value={viewName} onChange={setViewName} />
+        </LogHeader>
+      }
+      floatingButton={
+        canEdit && isDayVisible && <FloatingButton label={t('entry.title')} onPress={addEntry} />
+      }
     >
-      <ListBody
-        data={entries}
+      <LogView
+        profile={profile}
+        daySelection={daySelection}
+        notice={<SyncNotice profileId={profileId} />}
         onRefresh={() => dispatch(syncAccount())}
-        contentContainerStyle={styles.list}
-        renderItem={({ item, index }) => (
-          <ListCardCell index={index} rowCount={entries.length}>
-            <EntryRow entry={item} profile={profile} onPress={() => editEntry(item)} />
-          </ListCardCell>
-        )}
-        ListHeaderComponent={
-          <Column gap="sm" style={styles.listHeader}>
-            <SyncNotice profileId={profileId} />
-            <DayPager day={day} today={today} onChange={setSelectedDay} />
-          </Column>
-        }
-        ListEmptyComponent={
-          <QueryState query={entriesQuery}>
-            {() => (
-              <EmptyState
-                icon="calendar"
-                title={t('log.emptyDay.title')}
-                message={t('log.emptyDay.message')}
-              />
-            )}
-          </QueryState>
-        }
+        onAddEntry={canEdit ? addEntry : undefined}
+        onEditEntry={canEdit ? editEntry : undefined}
       />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  list: { gap: 0 },
-  listHeader: { marginBottom: SPACING.sm },
-});
+export function LogScreen() {
+  const profile = useSelector(selectActiveProfile);
+  // The navigator removes this screen one render after the last profile is gone.
+  return profile ? <ProfileLog key={profile.id} profile={profile} /> : null;
+}
