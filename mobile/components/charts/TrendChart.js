@@ -9,6 +9,8 @@ import { formatDay, formatEntryTime } from '../../locales/formatters';
 
 const CHART_HEIGHT = 108;
 const MIN_DURATION_MS = 3 * HOUR_MS;
+// A label this close to the left edge could not be centred on its time.
+const UNLABELLED_START_RATIO = 0.05;
 
 const getTimeMs = (entry) => Date.parse(entry.time);
 
@@ -17,9 +19,10 @@ function computeDomain(entries) {
   return [Math.min(firstMs, lastMs - MIN_DURATION_MS), lastMs];
 }
 
-function listTicks(t, domain, utcOffsetMinutes) {
-  const spansDays = domain[1] - domain[0] > DAY_MS;
-  return listTimeTicksMs(domain, utcOffsetMinutes).map((value) => {
+function listTicks(t, [startMs, endMs], utcOffsetMinutes) {
+  const spansDays = endMs - startMs > DAY_MS;
+  const firstLabelMs = startMs + (endMs - startMs) * UNLABELLED_START_RATIO;
+  return listTimeTicksMs([firstLabelMs, endMs], utcOffsetMinutes).map((value) => {
     const tickTime = { time: new Date(value).toISOString(), utcOffsetMinutes };
     const label =
       spansDays && getEntryHour(tickTime) === 0

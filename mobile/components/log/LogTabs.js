@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { HeaderTabs } from '../HeaderTabs';
 import { AnalysisView } from './analysis/AnalysisView';
 import { CalendarView } from './calendar/CalendarView';
 import { DayView } from './day/DayView';
-import { HeaderTabs } from '../HeaderTabs';
 
 /**
  * Each view is a Screen's body and takes `profile` and `daySelection`, and optionally `notice`,

@@ -13,6 +13,7 @@ import { isReading } from '../entries';
 import { addDays, listDays } from '../time';
 
 export const ANALYSIS_DAY_COUNTS = [7, 14, 30, 90];
+const BATCH_DAY_COUNT = 15;
 
 /** Computes every figure that depends only on the `entries` from `firstDay` to `lastDay`. */
 export function analyzeEntries(entries, { firstDay, lastDay, targetRange }) {
@@ -31,22 +32,40 @@ export function analyzeEntries(entries, { firstDay, lastDay, targetRange }) {
   };
 }
 
-async function loadReadings(logSource, firstDay, lastDay) {
-  return (await logSource.listEntries(firstDay, lastDay)).filter(isReading);
+/** Reads a few days at a time, which bounds memory and lets a save run between two reads. */
+async function loadInBatches(logSource, { firstDay, lastDay }, selectEntries) {
+  const days = listDays(firstDay, lastDay);
+  const batches = [];
+  for (let index = 0; index < days.length; index += BATCH_DAY_COUNT) {
+    const batchDays = days.slice(index, index + BATCH_DAY_COUNT);
+    batches.push(selectEntries(await logSource.listEntries(batchDays[0], batchDays.at(-1))));
+  }
+  return [].concat(...batches);
+}
+
+function getPeriod(lastDay, dayCount) {
+  return { firstDay: addDays(lastDay, 1 - dayCount), lastDay };
+}
+
+async function loadStatistics(logSource, period, targetRange) {
+  const selectValues = (entries) =>
+    entries.filter(isReading).map(({ glucoseMmol }) => ({ glucoseMmol }));
+  return computeGlucoseStatistics(
+    await loadInBatches(logSource, period, selectValues),
+    targetRange,
+  );
 }
 
 /** Analyses the `dayCount` days up to `lastDay`, and adds the period before as `previousStatistics`. */
 export async function loadAnalysis(logSource, { lastDay, dayCount, targetRange }) {
-  const firstDay = addDays(lastDay, 1 - dayCount);
-  const previousStatistics = computeGlucoseStatistics(
-    await loadReadings(logSource, addDays(firstDay, -dayCount), addDays(firstDay, -1)),
-    targetRange,
-  );
-  const entries = await logSource.listEntries(firstDay, lastDay);
-  const analysis = analyzeEntries(entries, { firstDay, lastDay, targetRange });
-  if (dayCount !== HBA1C_REQUIRED_DAY_COUNT) return { ...analysis, previousStatistics };
+  const period = getPeriod(lastDay, dayCount);
+  const previousPeriod = getPeriod(addDays(period.firstDay, -1), dayCount);
+  const previousStatistics = await loadStatistics(logSource, previousPeriod, targetRange);
+  const entries = await loadInBatches(logSource, period, (batch) => batch);
+  const analysis = { ...analyzeEntries(entries, { ...period, targetRange }), previousStatistics };
+  if (dayCount !== HBA1C_REQUIRED_DAY_COUNT) return analysis;
 
   // At 14 days the estimate is Home's, so that one missed day does not remove it.
-  const recentReadings = await loadReadings(logSource, getRecentHba1cFirstDay(lastDay), lastDay);
-  return { ...analysis, previousStatistics, hba1c: predictRecentHba1c(recentReadings) };
+  const recentEntries = await logSource.listEntries(getRecentHba1cFirstDay(lastDay), lastDay);
+  return { ...analysis, hba1c: predictRecentHba1c(recentEntries.filter(isReading)) };
 }

@@ -12,6 +12,7 @@ import { useSyncSummary } from '../../components/log/useSyncSummary';
 import { Screen } from '../../components/Screen';
 import { canEditLog } from '../../domain/profiles';
 import { getLocalDay } from '../../domain/time';
+import { joinDetails } from '../../locales/formatters';
 import { selectActiveProfile } from '../../store/sessionSlice';
 import { syncAccount } from '../../store/syncThunks';
 

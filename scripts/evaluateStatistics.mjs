@@ -1,0 +1,35 @@
+// Usage: node scripts/evaluateStatistics.mjs DIRECTORY
+// docs/analysis.md describes the files in DIRECTORY.
+import path from 'node:path';
+import { pathToFileURL } from 'node:url';
+
+import { buildSync } from 'esbuild';
+
+const TOLERANCE = 0.01;
+
+const [directory] = process.argv.slice(2);
+if (!directory) {
+  console.error('Usage: node scripts/evaluateStatistics.mjs DIRECTORY');
+  process.exit(2);
+}
+
+// The app's imports omit file extensions, which Node cannot resolve.
+const entryPoint = path.join(import.meta.dirname, '../benchmarks/support/compareTraces.js');
+const outfile = path.join(import.meta.dirname, '../benchmarks/dist/compareTraces.js');
+buildSync({ entryPoints: [entryPoint], outfile, bundle: true, platform: 'node' });
+const { compareTraces } = await import(pathToFileURL(outfile));
+
+const results = {};
+for (const [figureName, actual, expected] of compareTraces(directory)) {
+  const { valueCount = 0, largestDifference = 0 } = results[figureName] ?? {};
+  const difference = Number(Math.abs(actual - Number(expected)).toFixed(6));
+  results[figureName] = {
+    valueCount: valueCount + 1,
+    largestDifference: Math.max(largestDifference, difference),
+  };
+}
+console.table(results);
+
+const isMatch = Object.values(results).every((result) => result.largestDifference <= TOLERANCE);
+console.log(`Tolerance ${TOLERANCE}: ${isMatch ? 'met' : 'MISSED'}`);
+process.exitCode = isMatch ? 0 : 1;
