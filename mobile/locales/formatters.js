@@ -44,6 +44,13 @@ export function formatTimeOutOfRange(percent) {
   return percent > 0 && percent < 1 ? '<1%' : `${Math.round(percent)}%`;
 }
 
+/** Formats to one decimal, rounded down so that it agrees with formatTimeInRange. */
+export function formatBandPercent(percent) {
+  return percent > 0 && percent < 0.1
+    ? '<0.1%'
+    : `${(floorPercent(percent * 10) / 10).toFixed(1)}%`;
+}
+
 /** Formats the time since `instant`. Minutes are kept for hours, since insulin acts that long. */
 export function formatAge(t, instant, now) {
   const ageMs = now - new Date(instant);

@@ -1,4 +1,11 @@
-import { formatAge, formatDay, formatEntryTime } from './formatters';
+import {
+  formatAge,
+  formatDay,
+  formatBandPercent,
+  formatEntryTime,
+  formatTimeInRange,
+  formatTimeOutOfRange,
+} from './formatters';
 import { createI18n } from './i18n';
 
 test.each([
@@ -22,4 +29,12 @@ test.each([
   [4400, '3 days ago'],
 ])('formats an age of %d minutes as %j', (minutes, expected) => {
   expect(formatAge(createI18n('en').t, 0, new Date(minutes * 60_000))).toBe(expected);
+});
+
+test('69.99% in range is never displayed as 70%', () => {
+  expect([formatTimeInRange(69.99), formatBandPercent(69.99)]).toEqual(['69%', '69.9%']);
+});
+
+test('one low among thousands of readings is never displayed as 0%', () => {
+  expect([formatTimeOutOfRange(0.03), formatBandPercent(0.03)]).toEqual(['<1%', '<0.1%']);
 });

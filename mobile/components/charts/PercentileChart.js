@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { G } from 'react-native-svg';
-import { VictoryArea, VictoryLine } from 'victory-native';
+import { G, Path } from 'react-native-svg';
+import { Area, Curve, VictoryArea, VictoryLine } from 'victory-native';
 
 import { CLOCK_AXIS, createGlucoseAxis } from './axes';
 import { Chart } from './Chart';
@@ -17,6 +17,11 @@ import { useTheme } from '../ThemeProvider';
 const OUTER_BAND_OPACITY = 0.16;
 const INNER_BAND_OPACITY = 0.32;
 
+// Victory's own path forwards accessibility props, which react-native-svg's Path does not take.
+function SeriesPath({ d, paint }) {
+  return <Path d={d} {...paint} />;
+}
+
 function PercentileCurves({ plot, series }) {
   const { colors } = useTheme();
   const curveProps = {
@@ -26,18 +31,24 @@ function PercentileCurves({ plot, series }) {
     standalone: false,
     groupComponent: <G />,
   };
-  const getBandStyle = (fillOpacity) => ({
-    data: { fill: colors.primary, fillOpacity, stroke: 'none' },
-  });
+  const createBand = (fillOpacity) => (
+    <Area pathComponent={<SeriesPath paint={{ fill: colors.primary, fillOpacity }} />} />
+  );
+  const medianCurve = (
+    <Curve
+      pathComponent={<SeriesPath paint={{ fill: 'none', stroke: colors.text, strokeWidth: 2.5 }} />}
+    />
+  );
   return (
     <>
-      <VictoryArea {...curveProps} y0="p5" y="p95" style={getBandStyle(OUTER_BAND_OPACITY)} />
-      <VictoryArea {...curveProps} y0="p25" y="p75" style={getBandStyle(INNER_BAND_OPACITY)} />
-      <VictoryLine
+      <VictoryArea {...curveProps} y0="p5" y="p95" dataComponent={createBand(OUTER_BAND_OPACITY)} />
+      <VictoryArea
         {...curveProps}
-        y="p50"
-        style={{ data: { stroke: colors.text, strokeWidth: 2.5 } }}
+        y0="p25"
+        y="p75"
+        dataComponent={createBand(INNER_BAND_OPACITY)}
       />
+      <VictoryLine {...curveProps} y="p50" dataComponent={medianCurve} />
     </>
   );
 }

@@ -7,18 +7,19 @@ import { classifyAgainstTarget } from '../../domain/glucose/classification';
 import { useTheme } from '../ThemeProvider';
 
 const SENSOR_RADIUS = 1.7;
-const METER_RADIUS = 5;
-const CROWDED_METER_RADIUS = 3;
+const METER_RADIUS = 4.5;
+const HALO_RATIO = 1.35;
+const CROWDED_METER_RADIUS = 2.8;
 const MAX_UNCROWDED_COUNT = 30;
 
-function BandPaths({ points, radius, profile, ...pathProps }) {
+function BandPaths({ points, radius, profile }) {
   // Lows are drawn last, so that nothing covers them.
   return ['inRange', 'high', 'low'].map((band) => {
     const bandPoints = points.filter(
       ({ entry }) => classifyAgainstTarget(entry.glucoseMmol, profile) === band,
     );
     const path = buildCirclesPath(bandPoints, radius);
-    return path ? <Path key={band} d={path} fill={BAND_FILLS[band]} {...pathProps} /> : null;
+    return path ? <Path key={band} d={path} fill={BAND_FILLS[band]} /> : null;
   });
 }
 
@@ -33,13 +34,8 @@ export function ReadingDots({ points, profile, highlightedId }) {
   return (
     <>
       <BandPaths points={smallPoints} radius={SENSOR_RADIUS} profile={profile} />
-      <BandPaths
-        points={largePoints}
-        radius={largeRadius}
-        profile={profile}
-        stroke={colors.surface}
-        strokeWidth={largeRadius / 3}
-      />
+      <Path d={buildCirclesPath(largePoints, largeRadius * HALO_RATIO)} fill={colors.surface} />
+      <BandPaths points={largePoints} radius={largeRadius} profile={profile} />
     </>
   );
 }

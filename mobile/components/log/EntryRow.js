@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ENTRY_TYPE_APPEARANCE } from '../../constants/entryAppearance';
-import { isReading } from '../../domain/entries';
+import { isReading, isSensorReading } from '../../domain/entries';
 import { classifyForDisplay } from '../../domain/glucose/classification';
 import { findAuthorName } from '../../domain/profiles';
 import { formatEntryQuantity, formatEntryTitle } from '../../locales/entryFormatters';
@@ -36,7 +36,7 @@ export function EntryRow({ entry, profile, onPress }) {
   const { icon, tone } = ENTRY_TYPE_APPEARANCE[entry.type];
   const band = isReading(entry) ? classifyForDisplay(entry.glucoseMmol, profile) : undefined;
   const quantity = formatEntryQuantity(t, entry, profile.unit);
-  const authorName = findAuthorName(profile, entry);
+  const authorName = !isSensorReading(entry) && findAuthorName(profile, entry);
   const subtitle = joinDetails([
     formatEntryTime(entry),
     entry.mealTag !== 'other' && t(`common.mealTags.${entry.mealTag}`),

@@ -5,6 +5,7 @@ import {
   predictRecentHba1c,
 } from './hba1c';
 import { computeHourlyPercentiles, hasEnoughDataForBands } from './hourlyPercentiles';
+import { groupValuesByDayAndHour } from './hourlyValues';
 import { summarizeMealContexts } from './mealContexts';
 import { findPatterns } from './patterns';
 import { computeBandPercents, computeGlucoseStatistics } from './statistics';
@@ -18,14 +19,15 @@ const BATCH_DAY_COUNT = 15;
 /** Computes every figure that depends only on the `entries` from `firstDay` to `lastDay`. */
 export function analyzeEntries(entries, { firstDay, lastDay, targetRange }) {
   const readings = entries.filter(isReading);
-  const hourlyPercentiles = computeHourlyPercentiles(readings);
+  const dayRows = groupValuesByDayAndHour(readings);
+  const hourlyPercentiles = computeHourlyPercentiles(dayRows);
   return {
     firstDay,
     lastDay,
     statistics: computeGlucoseStatistics(readings, targetRange),
     bandPercents: computeBandPercents(readings),
     overlay: hasEnoughDataForBands(hourlyPercentiles) ? { hourlyPercentiles } : { readings },
-    patterns: findPatterns(readings, targetRange),
+    patterns: findPatterns(dayRows, targetRange),
     mealContexts: summarizeMealContexts(readings),
     dailyTotals: computeDailyTotals(entries, listDays(firstDay, lastDay)),
     hba1c: predictHba1c(readings),
@@ -47,22 +49,20 @@ function getPeriod(lastDay, dayCount) {
   return { firstDay: addDays(lastDay, 1 - dayCount), lastDay };
 }
 
-async function loadStatistics(logSource, period, targetRange) {
-  const selectValues = (entries) =>
-    entries.filter(isReading).map(({ glucoseMmol }) => ({ glucoseMmol }));
-  return computeGlucoseStatistics(
-    await loadInBatches(logSource, period, selectValues),
-    targetRange,
+/** Loads the statistics of the `dayCount` days before `firstDay`. */
+export async function loadPreviousStatistics(logSource, { firstDay, dayCount, targetRange }) {
+  const period = getPeriod(addDays(firstDay, -1), dayCount);
+  const readings = await loadInBatches(logSource, period, (entries) =>
+    entries.filter(isReading).map(({ glucoseMmol }) => ({ glucoseMmol })),
   );
+  return computeGlucoseStatistics(readings, targetRange);
 }
 
-/** Analyses the `dayCount` days up to `lastDay`, and adds the period before as `previousStatistics`. */
+/** Analyses the `dayCount` days up to `lastDay`. */
 export async function loadAnalysis(logSource, { lastDay, dayCount, targetRange }) {
   const period = getPeriod(lastDay, dayCount);
-  const previousPeriod = getPeriod(addDays(period.firstDay, -1), dayCount);
-  const previousStatistics = await loadStatistics(logSource, previousPeriod, targetRange);
   const entries = await loadInBatches(logSource, period, (batch) => batch);
-  const analysis = { ...analyzeEntries(entries, { ...period, targetRange }), previousStatistics };
+  const analysis = analyzeEntries(entries, { ...period, targetRange });
   if (dayCount !== HBA1C_REQUIRED_DAY_COUNT) return analysis;
 
   // At 14 days the estimate is Home's, so that one missed day does not remove it.

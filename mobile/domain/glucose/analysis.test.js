@@ -1,4 +1,4 @@
-import { loadAnalysis } from './analysis';
+import { loadAnalysis, loadPreviousStatistics } from './analysis';
 import { createTestClient } from '../../test/createTestClient';
 import { buildDailyReadings, TARGET_RANGE } from '../../test/readings';
 
@@ -10,16 +10,23 @@ async function analyzeJanuary(entries, dayCount) {
   return loadAnalysis(repository, { lastDay: '2026-01-31', dayCount, targetRange: TARGET_RANGE });
 }
 
+test('a period read in several batches has each of its days once', async () => {
+  const { statistics } = await analyzeJanuary(buildDailyReadings('2025-10-01', 130, { 8: 6 }), 90);
+
+  expect(statistics.readingCount).toBe(90);
+});
+
 test('the previous period is the same number of days just before', async () => {
-  const entries = [
+  const { repository } = createTestClient();
+  await repository.addEntries([
     ...buildDailyReadings('2026-01-10', 15, { 8: 12 }),
     ...buildDailyReadings('2026-01-25', 7, { 8: 6 }),
-  ];
+  ]);
+  const query = { firstDay: '2026-01-25', dayCount: 7, targetRange: TARGET_RANGE };
 
-  expect(await analyzeJanuary(entries, 7)).toMatchObject({
-    statistics: { readingCount: 7, meanMmol: 6 },
-    previousStatistics: { readingCount: 7, meanMmol: 12 },
-  });
+  const statistics = await loadPreviousStatistics(repository, query);
+
+  expect(statistics).toMatchObject({ readingCount: 7, meanMmol: 12 });
 });
 
 test.each([

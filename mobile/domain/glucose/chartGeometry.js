@@ -5,6 +5,7 @@ import { computeExtent } from '../numbers';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time';
 
 const GLUCOSE_TICK_STEPS = { mmolL: 5, mgdL: 50 };
+const MIN_TICK_GAP_RATIO = 0.2;
 const TIME_TICK_STEPS_MS = [1, 2, 3, 6, 12].map((hours) => hours * HOUR_MS);
 const MAX_TIME_INTERVAL_COUNT = 4;
 
@@ -36,7 +37,8 @@ export function computeGlucoseAxis(valuesMmol, { targetLow, targetHigh, unit }) 
   const domain = [Math.min(targetLow - 1, minMmol - 0.5), Math.max(targetHigh + 2, maxMmol + 0.5)];
   const stepMmol = convertToMmol(GLUCOSE_TICK_STEPS[unit], unit);
   const topTickMmol = Math.floor(domain[1] / stepMmol) * stepMmol;
-  const upperTickValues = topTickMmol > targetHigh ? [topTickMmol] : [];
+  const minGapMmol = (domain[1] - domain[0]) * MIN_TICK_GAP_RATIO;
+  const upperTickValues = topTickMmol - targetHigh >= minGapMmol ? [topTickMmol] : [];
   return { domain, tickValues: [targetLow, targetHigh, ...upperTickValues] };
 }
 

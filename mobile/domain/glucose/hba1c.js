@@ -18,8 +18,8 @@ function listQualifyingDays(readings) {
 function predictFromDays(qualifyingDays) {
   const qualifyingDayCount = qualifyingDays.length;
   if (qualifyingDayCount < HBA1C_REQUIRED_DAY_COUNT) return { percent: null, qualifyingDayCount };
-  const valuesMmol = qualifyingDays.flatMap(([, readings]) => listGlucoseValues(readings));
-  const meanMgdl = computeMean(valuesMmol) * MGDL_PER_MMOL;
+  const readings = [].concat(...qualifyingDays.map(([, dayReadings]) => dayReadings));
+  const meanMgdl = computeMean(listGlucoseValues(readings)) * MGDL_PER_MMOL;
   return {
     // The ADAG study's regression of mean glucose on HbA1c, inverted.
     percent: (meanMgdl + 46.7) / 28.7,

@@ -1,16 +1,5 @@
-import { listGlucoseValues } from './statistics';
-import { groupEntriesByDay } from '../entries';
-import { getEntryHour } from '../time';
-
 export const PERCENTILES = { p5: 5, p25: 25, p50: 50, p75: 75, p95: 95 };
 const MIN_DAY_COUNT_FOR_BANDS = 5;
-
-/** Returns 24 lists of readings, indexed by the patient's clock hour. */
-export function groupReadingsByHour(readings) {
-  const readingsByHour = Array.from({ length: 24 }, () => []);
-  for (const reading of readings) readingsByHour[Math.floor(getEntryHour(reading))].push(reading);
-  return readingsByHour;
-}
 
 function interpolatePercentile(sortedValues, percentile) {
   if (sortedValues.length === 0) return null;
@@ -19,20 +8,19 @@ function interpolatePercentile(sortedValues, percentile) {
   return lowerValue + (sortedValues[Math.ceil(rank)] - lowerValue) * (rank % 1);
 }
 
-/** Returns `{ hour, readingCount, dayCount, p5, p25, p50, p75, p95 }` in mmol/L for each hour. */
-export function computeHourlyPercentiles(readings) {
-  return groupReadingsByHour(readings).map((hourReadings, hour) => {
-    const sortedValues = new Float64Array(listGlucoseValues(hourReadings)).sort();
+/**
+ * Returns `{ hour, dayCount, p5, p25, p50, p75, p95 }` in mmol/L for each clock hour. `dayRows` come
+ * from groupValuesByDayAndHour.
+ */
+export function computeHourlyPercentiles(dayRows) {
+  return Array.from({ length: 24 }, (_, hour) => {
+    const dailyValues = dayRows.map((row) => row[hour]).filter((values) => values.length > 0);
+    const sortedValues = new Float64Array([].concat(...dailyValues)).sort();
     const percentilePairs = Object.entries(PERCENTILES).map(([name, percentile]) => [
       name,
       interpolatePercentile(sortedValues, percentile),
     ]);
-    return {
-      hour,
-      readingCount: hourReadings.length,
-      dayCount: groupEntriesByDay(hourReadings).size,
-      ...Object.fromEntries(percentilePairs),
-    };
+    return { hour, dayCount: dailyValues.length, ...Object.fromEntries(percentilePairs) };
   });
 }
 

@@ -1,7 +1,5 @@
-import { isLowReading } from './classification';
-import { groupReadingsByHour } from './hourlyPercentiles';
-import { computeGlucoseStatistics } from './statistics';
-import { groupEntriesByDay } from '../entries';
+import { BAND_LIMITS_MGDL } from './classification';
+import { convertMmolToMgdl } from './units';
 
 const WINDOW_HOURS = 2;
 const MIN_MATCHING_DAY_COUNT = 3;
@@ -14,26 +12,27 @@ function getDayPart(startHour) {
   return startHour < 18 ? 'afternoon' : 'evening';
 }
 
-/** Splits the clock into windows, each with one list of readings for every day that has any. */
-function listWindows(readings) {
-  const readingsByHour = groupReadingsByHour(readings);
+/** Splits the clock into windows, each with one list of mg/dL for every day that has readings. */
+function listWindows(dayRows) {
   return Array.from({ length: 24 / WINDOW_HOURS }, (_, index) => {
     const startHour = index * WINDOW_HOURS;
     const endHour = startHour + WINDOW_HOURS;
-    const windowReadings = [].concat(...readingsByHour.slice(startHour, endHour));
-    return { startHour, endHour, dailyReadings: [...groupEntriesByDay(windowReadings).values()] };
+    const dailyValues = dayRows
+      .map((row) => [].concat(...row.slice(startHour, endHour)).map(convertMmolToMgdl))
+      .filter((values) => values.length > 0);
+    return { startHour, endHour, dailyValues };
   });
 }
 
 function findRecurringWindows(windows, kind, isMatchingDay) {
   return windows
-    .map(({ startHour, endHour, dailyReadings }) => ({
+    .map(({ startHour, endHour, dailyValues }) => ({
       kind,
       startHour,
       endHour,
       dayPart: getDayPart(startHour),
-      matchingDayCount: dailyReadings.filter(isMatchingDay).length,
-      dayCount: dailyReadings.length,
+      matchingDayCount: dailyValues.filter(isMatchingDay).length,
+      dayCount: dailyValues.length,
     }))
     .filter(
       ({ matchingDayCount, dayCount }) =>
@@ -46,13 +45,15 @@ function findRecurringWindows(windows, kind, isMatchingDay) {
 
 /**
  * Returns the times of day that are repeatedly low, then those repeatedly high, as
- * `{ kind, startHour, endHour, dayPart, matchingDayCount, dayCount }`.
+ * `{ kind, startHour, endHour, dayPart, matchingDayCount, dayCount }`. `dayRows` come from
+ * groupValuesByDayAndHour.
  */
-export function findPatterns(readings, targetRange) {
-  const windows = listWindows(readings);
-  const hasLow = (dayReadings) => dayReadings.some(isLowReading);
-  const isMostlyHigh = (dayReadings) =>
-    computeGlucoseStatistics(dayReadings, targetRange).aboveRangePercent > 50;
+export function findPatterns(dayRows, { targetHigh }) {
+  const windows = listWindows(dayRows);
+  const targetHighMgdl = convertMmolToMgdl(targetHigh);
+  const hasLow = (valuesMgdl) => valuesMgdl.some((value) => value < BAND_LIMITS_MGDL.low);
+  const isMostlyHigh = (valuesMgdl) =>
+    valuesMgdl.filter((value) => value > targetHighMgdl).length > valuesMgdl.length / 2;
   return [
     ...findRecurringWindows(windows, 'low', hasLow),
     ...findRecurringWindows(windows, 'high', isMostlyHigh),

@@ -1,5 +1,9 @@
 import { findPatterns } from './patterns';
+import { groupValuesByDayAndHour } from './hourlyValues';
 import { buildDailyReadings, TARGET_RANGE } from '../../test/readings';
+
+const findReadingPatterns = (readings) =>
+  findPatterns(groupValuesByDayAndHour(readings), TARGET_RANGE);
 
 function buildNights({ lowNightCount, nightCount }) {
   return [
@@ -11,7 +15,7 @@ function buildNights({ lowNightCount, nightCount }) {
 test('a repeated low is counted in nights, not readings', () => {
   const readings = buildNights({ lowNightCount: 4, nightCount: 14 });
 
-  expect(findPatterns(readings, TARGET_RANGE)).toEqual([
+  expect(findReadingPatterns(readings)).toEqual([
     { kind: 'low', startHour: 2, endHour: 4, dayPart: 'night', matchingDayCount: 4, dayCount: 14 },
   ]);
 });
@@ -20,13 +24,13 @@ test.each([
   [2, 7],
   [4, 30],
 ])('lows on %d of %d nights are no pattern', (lowNightCount, nightCount) => {
-  expect(findPatterns(buildNights({ lowNightCount, nightCount }), TARGET_RANGE)).toEqual([]);
+  expect(findReadingPatterns(buildNights({ lowNightCount, nightCount }))).toEqual([]);
 });
 
 test('a window that is mostly above the target is a high pattern', () => {
   const readings = buildDailyReadings('2026-01-01', 6, { 8: 9, 9: 12, 9.5: 11 });
 
-  expect(findPatterns(readings, TARGET_RANGE)).toMatchObject([
+  expect(findReadingPatterns(readings)).toMatchObject([
     { kind: 'high', startHour: 8, matchingDayCount: 6 },
   ]);
 });
@@ -34,5 +38,5 @@ test('a window that is mostly above the target is a high pattern', () => {
 test('a brief daily peak is no pattern', () => {
   const readings = buildDailyReadings('2026-01-01', 6, { 8: 9, 9: 12, 9.5: 9 });
 
-  expect(findPatterns(readings, TARGET_RANGE)).toEqual([]);
+  expect(findReadingPatterns(readings)).toEqual([]);
 });

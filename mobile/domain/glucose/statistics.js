@@ -3,7 +3,7 @@ import { convertMmolToMgdl } from './units';
 
 export const HIGH_VARIABILITY_PERCENT = 36;
 
-const EMPTY_STATISTICS = {
+export const EMPTY_STATISTICS = {
   readingCount: 0,
   inRangeCount: 0,
   meanMmol: null,

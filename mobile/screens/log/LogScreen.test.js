@@ -108,6 +108,14 @@ test('Analysis states a pattern with its counts', async () => {
   expect(await screen.findByText('Low between 02:00 and 04:00 on 4 of 14 nights')).toBeVisible();
 });
 
+test('Analysis shows the change from the previous period', async () => {
+  const entries = [...buildDailyReadings('2025-12-20', 1, { 8: 6, 12: 12 }), buildEntry()];
+
+  await renderLog('Analysis', { entries });
+
+  expect(await screen.findByText('Up from 50%')).toBeVisible();
+});
+
 test("touching the overlay shows that hour's median", async () => {
   const entries = buildDailyReadings('2025-12-30', 5, { ...Array(24).fill(6), 12: 9 });
   await renderLog('Analysis', { entries });

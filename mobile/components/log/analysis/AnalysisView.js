@@ -39,7 +39,7 @@ function EmptyPeriod({ onAddEntry }) {
 const GlucoseCards = memo(function GlucoseCards({ analysis, profile, dayCount }) {
   return (
     <>
-      <StatisticsCard analysis={analysis} profile={profile} />
+      <StatisticsCard analysis={analysis} profile={profile} dayCount={dayCount} />
       <OverlayCard overlay={analysis.overlay} profile={profile} />
       <PatternCards patterns={analysis.patterns} profile={profile} />
       <Hba1cCard hba1c={analysis.hba1c} dayCount={dayCount} />

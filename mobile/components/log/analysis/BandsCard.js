@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatTimeInRange, formatTimeOutOfRange } from '../../../locales/formatters';
+import { formatBandPercent } from '../../../locales/formatters';
 import { Card } from '../../Card';
 import { BandBar } from '../../charts/BandBar';
 import { Column, Row } from '../../Layout';
@@ -18,7 +18,6 @@ const BAND_RANGE_LABELS = {
 
 function BandRow({ band, percent, unit }) {
   const { t } = useTranslation();
-  const formatPercent = band === 'inRange' ? formatTimeInRange : formatTimeOutOfRange;
   return (
     <Row accessible>
       <Column fill>
@@ -30,7 +29,7 @@ function BandRow({ band, percent, unit }) {
           {t(`analysis.bands.goals.${band}`)}
         </Text>
       </Column>
-      <Quantity variant="section" value={formatPercent(percent)} />
+      <Quantity variant="section" value={formatBandPercent(percent)} />
     </Row>
   );
 }

@@ -45,7 +45,7 @@ export function DailyInsulinCard({ dailyTotals }) {
   const { colors } = useTheme();
   const { average, dayCount } = computeDailyAverage(dailyTotals, 'insulinUnits');
   if (dayCount === 0) return null;
-  const summary = formatAverage(t, formatInsulinQuantity(t, roundToDecimals(average, 2)), dayCount);
+  const summary = formatAverage(t, formatInsulinQuantity(t, roundToDecimals(average, 1)), dayCount);
   const series = [
     {
       field: 'basalUnits',

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { usePreviousStatistics } from './usePreviousStatistics';
 import { hasHighVariability, HIGH_VARIABILITY_PERCENT } from '../../../domain/glucose/statistics';
 import { floorPercent } from '../../../domain/numbers';
 import { formatGlucoseQuantity, formatGlucoseRange } from '../../../locales/entryFormatters';
@@ -83,9 +84,10 @@ function SpreadFigures({ statistics, previousStatistics, unit }) {
   );
 }
 
-export function StatisticsCard({ analysis, profile }) {
+export function StatisticsCard({ analysis, profile, dayCount }) {
   const { t } = useTranslation();
-  const { statistics, previousStatistics } = analysis;
+  const previousStatistics = usePreviousStatistics(profile, analysis.firstDay, dayCount);
+  const { statistics } = analysis;
   const { belowRangePercent, inRangePercent, aboveRangePercent, readingCount } = statistics;
   const targetRange = formatGlucoseRange(profile.targetLow, profile.targetHigh, profile.unit);
   return (

@@ -82,7 +82,12 @@ export function MonthCard({ monthQuery, profile, daySelection, onOpenDay }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.sm, paddingHorizontal: 10, paddingVertical: SPACING.md },
+  card: {
+    gap: SPACING.sm,
+    paddingHorizontal: 10,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.md,
+  },
   calendar: { paddingLeft: 0, paddingRight: 0 },
   weekdays: { gap: 0, marginBottom: 2 },
   weekday: { flex: 1 },

@@ -13,7 +13,7 @@ function formatMonthSummary(t, summary, unit) {
   return joinDetails([
     t('log.percentInRange', { percent: formatTimeInRange(summary.inRangePercent) }),
     t('log.calendar.mean', { value: formatGlucose(summary.meanMmol, unit) }),
-    t('log.lowCount', { count: summary.lowCount }),
+    t('log.calendar.lowDayCount', { count: summary.lowDayCount }),
   ]);
 }
 
@@ -27,30 +27,33 @@ export function MonthPager({ month, summary, profile, daySelection: { lastDay, s
   }
 
   return (
-    <Row style={styles.pager}>
-      <Column fill>
-        <Text variant="section" role="heading" aria-live="polite">
-          {formatDay(t, month.firstDay, 'month')}
-        </Text>
-        <Text variant="caption" color="textMuted">
-          {summary ? formatMonthSummary(t, summary, profile.unit) : ' '}
-        </Text>
-      </Column>
-      <IconButton
-        icon="chevron-back"
-        label={t('log.calendar.previousMonth')}
-        onPress={() => selectDay(addDays(month.firstDay, -1))}
-      />
-      <IconButton
-        icon="chevron-forward"
-        label={t('log.calendar.nextMonth')}
-        disabled={month.lastDay >= lastDay}
-        onPress={selectNextMonth}
-      />
-    </Row>
+    <Column style={styles.pager}>
+      <Row gap="xs">
+        <Column fill>
+          <Text variant="section" role="heading" aria-live="polite">
+            {formatDay(t, month.firstDay, 'month')}
+          </Text>
+        </Column>
+        <IconButton
+          icon="chevron-back"
+          label={t('log.calendar.previousMonth')}
+          onPress={() => selectDay(addDays(month.firstDay, -1))}
+        />
+        <IconButton
+          icon="chevron-forward"
+          label={t('log.calendar.nextMonth')}
+          disabled={month.lastDay >= lastDay}
+          onPress={selectNextMonth}
+        />
+      </Row>
+      <Text variant="caption" color="textMuted" style={styles.summary}>
+        {summary ? formatMonthSummary(t, summary, profile.unit) : ' '}
+      </Text>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  pager: { gap: 0, paddingLeft: 6 },
+  pager: { paddingLeft: 6 },
+  summary: { marginTop: -8, pointerEvents: 'none' },
 });
