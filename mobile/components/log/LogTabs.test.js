@@ -2,13 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import { LOG_VIEWS } from './LogTabs';
 import { useDaySelection } from './useDaySelection';
-import { LearnScreen } from '../../screens/learn/LearnScreen';
 import { LogSourceContext } from '../../store/logHooks';
 import { buildEntry, buildProfile } from '../../test/factories';
 import { renderApp } from '../../test/renderApp';
 
 // A tab's screen hosts the view, to give it the app's providers and navigation.
-jest.mock('../../screens/learn/LearnScreen', () => ({ LearnScreen: jest.fn() }));
+const mockRenderScreen = jest.fn();
+jest.mock('../../screens/learn/LearnScreen', () => ({ LearnScreen: () => mockRenderScreen() }));
 
 const OTHER_PROFILE = buildProfile({ unit: 'mgdL' });
 const LOG_SOURCE = {
@@ -24,7 +24,7 @@ function OtherProfileView({ viewName }) {
 test.each(['day', 'calendar', 'analysis'])(
   'the %s view shows a profile outside the session from a replaced log source',
   async (viewName) => {
-    LearnScreen.mockReturnValue(
+    mockRenderScreen.mockReturnValue(
       <LogSourceContext value={LOG_SOURCE}>
         <OtherProfileView viewName={viewName} />
       </LogSourceContext>,

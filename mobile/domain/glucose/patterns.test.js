@@ -1,5 +1,5 @@
-import { findPatterns } from './patterns';
 import { groupValuesByDayAndHour } from './hourlyValues';
+import { findPatterns } from './patterns';
 import { buildDailyReadings, TARGET_RANGE } from '../../test/readings';
 
 const findReadingPatterns = (readings) =>
