@@ -28,10 +28,10 @@ test('add entry with several values', async ({ page }) => {
   await saveScreenshot(page, 'entry-more-sections');
 
   await addSection(page, { type: 'carbs', value: '45' });
-  await addSection(page, { type: 'insulin', value: '25', insulinKind: 'rapid' });
-  await getRadio(page, t('entry.time.now')).scrollIntoViewIfNeeded();
+  await addSection(page, { type: 'insulin', value: '0.05', insulinKind: 'rapid' });
   await saveScreenshot(page, 'entry-combined');
 
+  await getTextbox(page, t('entry.valueLabels.insulin')).fill('25');
   await getSaveButton(page).click();
   await saveScreenshot(page, 'entry-large-dose');
 

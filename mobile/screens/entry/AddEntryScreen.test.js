@@ -83,6 +83,16 @@ test('undo removes every entry of the form', async () => {
   expect(await listSavedEntries(repository)).toEqual([]);
 });
 
+test('a time over five minutes ahead is refused', async () => {
+  const { services } = await renderAddEntry();
+  services.dateTimePicker.openDialog.mockResolvedValue(new Date(2026, 0, 5, 12, 6));
+  await pressRadio('Pick…');
+
+  await submitValue('Glucose reading', '5.6');
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Choose a time that isn’t in the future');
+});
+
 test('an entry starts on the day that was chosen in the log', async () => {
   const { repository } = await renderAddEntry({ params: { day: '2026-01-02' } });
 

@@ -12,12 +12,14 @@ import { useSubmit } from '../../components/form/useSubmit';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
+import { useToast } from '../../components/toast';
 import { useNow } from '../../components/useNow';
 import { joinDetails } from '../../locales/formatters';
 
 /** The frame of Add entry and Edit entry. Its button names every value that it will save. */
 export function EntryFormScreen({ form, types, profile, title, headerActions, onSave, children }) {
   const { t } = useTranslation();
+  const { showError } = useToast();
   const now = useNow();
   const { control, handleSubmit } = form;
   const values = useWatch({ control });
@@ -31,9 +33,11 @@ export function EntryFormScreen({ form, types, profile, title, headerActions, on
     formatDayAndTime(t, resolveEntryTime(values.when, now), now),
   ]);
 
-  // A text field with an error takes the focus. Any other error may be behind the keyboard.
+  // A text field with an error takes the focus. Any other error may be out of view.
   function revealErrors(errors) {
-    if (![...types, 'note'].some((name) => errors[name])) Keyboard.dismiss();
+    if ([...types, 'note'].some((name) => errors[name])) return;
+    Keyboard.dismiss();
+    showError({ code: errors.insulinKind ? 'insulin_kind_required' : 'entry_time_in_future' });
   }
 
   return (

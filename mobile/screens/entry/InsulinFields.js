@@ -10,6 +10,8 @@ export function InsulinFields({ control, profile, editedEntry }) {
   const { t } = useTranslation();
   return (
     <>
+      {/* Above the field, where the keyboard does not cover it. */}
+      {!editedEntry && <LastDoses profile={profile} />}
       <ValueField control={control} type="insulin" />
       <ChoiceField
         control={control}
@@ -20,7 +22,6 @@ export function InsulinFields({ control, profile, editedEntry }) {
           label: t(`common.insulinKinds.${kind}`),
         }))}
       />
-      {!editedEntry && <LastDoses profile={profile} />}
     </>
   );
 }

@@ -83,7 +83,7 @@ export function createEntrySchema(t, types) {
       insulinKind: savedTypes.includes('insulin')
         ? string().required(t('common.validation.choose'))
         : string(),
-      when: mixed().test('past', t('entry.time.future'), isAllowedTime),
+      when: mixed().test('past', t('errors.entry_time_in_future'), isAllowedTime),
       note: savedTypes.includes('note') ? note.required(t('common.validation.required')) : note,
     });
   });
