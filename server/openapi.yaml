@@ -370,6 +370,34 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /nutrition-labels:
+    post:
+      operationId: nutritionLabelsCreate
+      description: Reads the carbohydrate figure from a photo of a nutrition label.
+        Stores nothing.
+      tags:
+      - nutrition-labels
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/LabelPhotoRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LabelResult'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /photo-carbs:
     post:
       operationId: photoCarbsCreate
@@ -1332,6 +1360,77 @@ components:
           maxLength: 40
       required:
       - code
+    LabelPhotoRequest:
+      type: object
+      properties:
+        image:
+          type: string
+          format: binary
+          writeOnly: true
+      required:
+      - image
+    LabelReading:
+      type: object
+      properties:
+        carbsG:
+          type: number
+          format: double
+          nullable: true
+        basis:
+          enum:
+          - per100g
+          - per100ml
+          - perServing
+          - null
+          type: string
+          nullable: true
+        serving:
+          allOf:
+          - $ref: '#/components/schemas/LabelServing'
+          nullable: true
+        uncertainty:
+          enum:
+          - illegible
+          - inconsistent
+          - ambiguousBasis
+          - unverified
+          - null
+          type: string
+          nullable: true
+      required:
+      - basis
+      - carbsG
+      - serving
+      - uncertainty
+    LabelResult:
+      type: object
+      properties:
+        reading:
+          allOf:
+          - $ref: '#/components/schemas/LabelReading'
+          nullable: true
+        cropUri:
+          type: string
+          nullable: true
+          description: A JPEG data URI of the rows that were read.
+          readOnly: true
+      required:
+      - cropUri
+      - reading
+    LabelServing:
+      type: object
+      properties:
+        size:
+          type: number
+          format: double
+        sizeUnit:
+          enum:
+          - g
+          - ml
+          type: string
+      required:
+      - size
+      - sizeUnit
     LogEntry:
       type: object
       description: A field without a value is omitted.

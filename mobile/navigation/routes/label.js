@@ -1,1 +1,6 @@
-export const LABEL_ROUTES = [];
+import { LabelReviewScreen } from '../../screens/label/LabelReviewScreen';
+
+export const LABEL_ROUTES = [
+  // { profileId, photo }
+  { name: 'LabelReview', component: LabelReviewScreen },
+];
