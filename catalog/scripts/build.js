@@ -7,6 +7,7 @@ import { buildCharacterTables, readPinyinInContext } from './chinese';
 import { buildCuratedFoods } from './curatedFoods';
 import { buildUsdaFoods } from './usdaFoods';
 import { packUsdaFood } from '../../mobile/domain/foods/catalogRows';
+import { containsChinese } from '../../mobile/domain/foods/searchChinese';
 import {
   createNameDocument,
   createUsdaDocument,
@@ -32,21 +33,36 @@ function serializeIndex(documents, options) {
   return JSON.stringify(index);
 }
 
+function createEnglishDocument({ id, name, aliases, regionalAliases }) {
+  const englishAliases = aliases.filter((alias) => !containsChinese(alias));
+  return createNameDocument({ id, name, aliases: englishAliases, regionalAliases });
+}
+
+function createChineseDocument({ id, nameZh, aliases }) {
+  const chineseAliases = aliases.filter(containsChinese);
+  return createNameDocument({ id, nameZh, aliases: chineseAliases }, readPinyinInContext);
+}
+
 function removeRankingFields({ popularity, regionalAliases, eatenFormId, ...food }) {
   return food;
 }
 
 const curatedFoods = buildCuratedFoods();
 const usdaFoods = buildUsdaFoods();
-const curatedDocuments = curatedFoods.map((food) => createNameDocument(food, readPinyinInContext));
+const englishDocuments = curatedFoods.map(createEnglishDocument);
+const chineseDocuments = curatedFoods.map(createChineseDocument);
 const usdaDocuments = usdaFoods.map(createUsdaDocument);
 
 writeList(SEED_PATH, [...curatedFoods, ...usdaFoods].map(removeRankingFields));
 writeList(`${BUNDLE_DIRECTORY}/curatedFoods.json`, curatedFoods);
 writeList(`${BUNDLE_DIRECTORY}/usdaFoods.json`, usdaFoods.map(packUsdaFood));
 writeValue(
-  `${BUNDLE_DIRECTORY}/curatedIndex.json`,
-  serializeIndex(curatedDocuments, NAME_INDEX_OPTIONS),
+  `${BUNDLE_DIRECTORY}/englishIndex.json`,
+  serializeIndex(englishDocuments, NAME_INDEX_OPTIONS),
+);
+writeValue(
+  `${BUNDLE_DIRECTORY}/chineseIndex.json`,
+  serializeIndex(chineseDocuments, NAME_INDEX_OPTIONS),
 );
 writeValue(`${BUNDLE_DIRECTORY}/usdaIndex.json`, serializeIndex(usdaDocuments, USDA_INDEX_OPTIONS));
 writeValue(`${BUNDLE_DIRECTORY}/chineseCharacters.json`, buildCharacterTables());

@@ -9,8 +9,12 @@ export const loadCuratedFoodsById = memoizeLoader(
   () => new Map(require('./generated/curatedFoods.json').map((food) => [food.id, food])),
 );
 
-export const loadCuratedIndex = memoizeLoader(() =>
-  MiniSearch.loadJSON(require('./generated/curatedIndex.json'), NAME_INDEX_OPTIONS),
+export const loadEnglishIndex = memoizeLoader(() =>
+  MiniSearch.loadJSON(require('./generated/englishIndex.json'), NAME_INDEX_OPTIONS),
+);
+
+export const loadChineseIndex = memoizeLoader(() =>
+  MiniSearch.loadJSON(require('./generated/chineseIndex.json'), NAME_INDEX_OPTIONS),
 );
 
 export const loadUsdaIndex = memoizeLoader(() =>

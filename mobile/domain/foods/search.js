@@ -1,8 +1,14 @@
 import MiniSearch from 'minisearch';
 
-import { getBundledFood, loadCuratedFoodsById, loadCuratedIndex } from './catalogBundle';
+import {
+  getBundledFood,
+  loadChineseIndex,
+  loadCuratedFoodsById,
+  loadEnglishIndex,
+} from './catalogBundle';
 import { USDA_ID_PREFIX } from './catalogRows';
 import { memoizeLoader } from './memoizeLoader';
+import { containsChinese } from './searchChinese';
 import { createNameDocument, NAME_INDEX_OPTIONS } from './searchDocuments';
 import { rankFoods } from './searchRanking';
 import { findMatches } from './searchStages';
@@ -17,6 +23,13 @@ function inheritSearchFields(food) {
   if (!bundledFood) return food;
   const { aliases, regionalAliases, popularity, eatenFormId } = bundledFood;
   return { ...food, aliases, regionalAliases, popularity, eatenFormId };
+}
+
+/** Loads only the indexes that `query` needs. The Chinese index also holds the pinyin. */
+function searchCuratedIndexes(findInIndex, query, isChineseReader) {
+  const englishMatches = containsChinese(query) ? [] : findInIndex(loadEnglishIndex());
+  if (englishMatches.length > 0 && !isChineseReader) return englishMatches;
+  return [...englishMatches, ...findInIndex(loadChineseIndex())];
 }
 
 /** Returns the bundled catalog with `extraFoods` added or replaced and `retiredFoodIds` removed. */
@@ -67,16 +80,19 @@ export function createFoodLibrary({ extraFoods = [], retiredFoodIds = [] } = {})
     const tokens = splitTokens(query.trim().slice(0, MAX_QUERY_LENGTH));
     if (tokens.length === 0) return [];
     const userFoodIds = indexUserFoods([...favouriteFoodIds, ...Object.keys(useCountsByFoodId)]);
+    const isChineseReader = languageTag.startsWith('zh');
     const searchIndexes = (findInIndex) =>
       attachFoods([
         ...findInIndex(userIndex).filter(({ id }) => userFoodIds.has(id)),
-        ...findInIndex(loadCuratedIndex()).filter(({ id }) => !userFoodIds.has(id)),
+        ...searchCuratedIndexes(findInIndex, query, isChineseReader).filter(
+          ({ id }) => !userFoodIds.has(id),
+        ),
       ]);
     const matches = findMatches(tokens, { searchIndexes, attachFoods, languageTag, limit });
     const preferences = {
       favouriteIds: new Set(favouriteFoodIds),
       useCountsByFoodId,
-      isChineseReader: languageTag.startsWith('zh'),
+      isChineseReader,
     };
     return rankFoods(matches, preferences).slice(0, limit);
   }

@@ -57,6 +57,10 @@ describe('Chinese queries', () => {
     expect(searchFoodIds(query, { languageTag: 'zh-Hans-CN' })[0]).toBe(expectedId);
   });
 
+  test('finds pinyin when the language is English', () => {
+    expect(searchFoodIds('mifan', { languageTag: 'en-US' })[0]).toBe('white-rice-cooked');
+  });
+
   test('lists both sweetened and unsweetened foods for an ambiguous name', () => {
     expect(searchFoodIds('豆浆', { limit: 2 })).toEqual([
       'soy-milk-unsweetened',
