@@ -55,11 +55,6 @@ export function BottomSheet({
                 <Text variant="header" role="heading">
                   {title}
                 </Text>
-                {subtitle ? (
-                  <Text variant="caption" color="textMuted">
-                    {subtitle}
-                  </Text>
-                ) : null}
               </Column>
               {actions}
               <IconButton
@@ -69,6 +64,7 @@ export function BottomSheet({
                 onPress={onDismiss}
               />
             </Row>
+{subtitle ? (<Text variant="caption" color="textMuted" style={styles.subtitle}>{subtitle}</Text>) : null}
             {isFullHeight ? children : <ScrollBody>{children}</ScrollBody>}
             {footer ? <View style={styles.footer}>{footer}</View> : null}
           </View>
@@ -84,6 +80,7 @@ const styles = StyleSheet.create({
   modalContent: { flex: 1, justifyContent: 'flex-end' },
   backdrop: { position: 'absolute', inset: 0 },
   sheet: { flexShrink: 1, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
-  titleRow: { paddingLeft: SPACING.lg, paddingRight: SPACING.sm, paddingTop: SPACING.lg },
+  titleRow: { paddingLeft: SPACING.lg, paddingRight: SPACING.sm, paddingTop: SPACING.md },
+  subtitle: { paddingHorizontal: SPACING.lg },
   footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
 });

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { CUSTOM_FOOD_ICON, FOOD_CATEGORY_ICONS } from './categoryIcons';
 import { isUnprepared } from '../../domain/foods/catalog';
-import { formatCarbDensity, formatFoodName } from '../../locales/foodFormatters';
+import { computeCarbs } from '../../domain/foods/portions';
+import { formatCarbDensity, formatFoodName, formatPortionName } from '../../locales/foodFormatters';
 import { joinDetails } from '../../locales/formatters';
 import { Column, Row } from '../Layout';
 import { ListRow } from '../ListRow';
@@ -10,14 +11,23 @@ import { Pill } from '../Pill';
 import { Quantity } from '../Quantity';
 import { Text } from '../Text';
 
+function describeFood(t, language, food) {
+  const [portion] = food.portions;
+  if (food.custom) return t('foods.collections.custom');
+  if (!portion) return t(`foods.collections.${food.category}`);
+  return t('foods.portionCarbs', {
+    portion: formatPortionName(language, portion),
+    carbsG: computeCarbs(food, portion.grams),
+  });
+}
+
 /** `usage`, from useFoodUsage, is optional. */
 export function FoodRow({ food, usage, onPress }) {
   const { t, i18n } = useTranslation();
   const name = formatFoodName(i18n.language, food);
   const density = formatCarbDensity(t, food);
   const useCount = usage?.useCountsByFoodId[food.id];
-  const groupName = t(`foods.collections.${food.custom ? 'custom' : food.category}`);
-  const detail = useCount ? t('foods.useCount', { count: useCount }) : groupName;
+  const detail = useCount ? t('foods.useCount', { count: useCount }) : describeFood(t, i18n.language, food);
   const stateLabel = isUnprepared(food) && t(`foods.states.${food.state}`);
   const retiredLabel = food.retired && t('foods.admin.retired');
   return (

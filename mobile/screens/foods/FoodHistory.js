@@ -28,7 +28,7 @@ export function FoodHistory({ foodId, profile, pastMeals }) {
       <Divider />
       <Row accessible gap="md" align="flex-start">
         <IconBadge icon="analytics" />
-        <Column fill>
+        <Column fill gap="xs">
           <Text variant="bodyStrong">{t('foods.history.title', { name: profile.name })}</Text>
           <Text variant="caption">{describeGlucoseChange(t, summary, profile.unit)}</Text>
           {summary.insulinMealCount > 0 && (

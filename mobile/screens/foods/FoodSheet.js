@@ -17,7 +17,7 @@ import { convertItemToAmount, findMealLimitError } from '../../domain/foods/meal
 import { createDefaultAmount, createMealItem } from '../../domain/foods/portions';
 import { canEditLog } from '../../domain/profiles';
 import { formatFoodName, formatFoodSummary, formatRecipe } from '../../locales/foodFormatters';
-import { toggleFavouriteFood } from '../../store/foods/libraryFoodThunks';
+import { toggleFavouriteFood } from '../../store/foods/favouriteThunks';
 import { useFoodPortions } from '../../store/foods/useFoodPortions';
 
 function FavouriteButton({ foodId, isFavourite }) {
@@ -84,10 +84,10 @@ export function FoodSheet({
         <Notice tone="warning" icon="warning" message={t(`foods.stateWarnings.${food.state}`)} />
       )}
       <PortionChooser food={food} amount={amount} onChange={setAmount} />
-      {isValid && <NutrientSummary food={food} amount={amount} />}
+      <NutrientSummary food={food} amount={amount} />
       <FoodHistory foodId={food.id} profile={profile} pastMeals={usage.pastMeals} />
       <ReverseCalculator food={food} portion={amount.portion} onUseAmount={setAmount} />
-      {isValid && <OwnPortionAction food={food} amount={amount} onChange={setAmount} />}
+      <OwnPortionAction food={food} amount={amount} onChange={setAmount} />
       {food.recipe?.length > 0 && (
         <Notice icon="reader" message={formatRecipe(t, i18n.language, food.recipe)} />
       )}

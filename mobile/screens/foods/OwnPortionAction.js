@@ -42,13 +42,15 @@ export function OwnPortionAction({ food, amount, onChange }) {
       />
     );
   }
-  const weight = formatGrams(t, grams);
+  const isValid = amount.quantity !== null;
+  const weight = isValid ? formatGrams(t, grams) : t('foods.grams', { grams: '–' });
   return (
     <SaveAsForm
       actionLabel={t('foods.ownPortion.save', { weight })}
       label={t('foods.ownPortion.name', { weight })}
       placeholder={t('foods.ownPortion.placeholder')}
       existingNames={portions.map((portion) => portion.name)}
+      disabled={!isValid}
       onSave={savePortion}
     />
   );

@@ -14,7 +14,7 @@ import { useToast } from '../../components/toast';
 import { MAX_NAME_LENGTH } from '../../domain/limits';
 
 /** A button that opens a field for a new name, and then calls `onSave(name)`. */
-export function SaveAsForm({ actionLabel, label, placeholder, existingNames, onSave }) {
+export function SaveAsForm({ actionLabel, label, placeholder, existingNames, disabled, onSave }) {
   const { t } = useTranslation();
   const { showSuccess } = useToast();
   const [isOpen, setIsOpen] = useState(false);
@@ -34,13 +34,14 @@ export function SaveAsForm({ actionLabel, label, placeholder, existingNames, onS
     form.reset();
   });
 
-  if (!isOpen) {
+  if (!isOpen || disabled) {
     return (
       <Button
         isCompact
         variant="tinted"
         icon="bookmark-outline"
         label={actionLabel}
+        disabled={disabled}
         onPress={() => setIsOpen(true)}
       />
     );

@@ -1,4 +1,4 @@
-import { FAVOURITE_FOOD_IDS, LIBRARY_CHANGES } from './foodDocuments';
+import { LIBRARY_CHANGES } from './foodDocuments';
 import { mergeLibraryFoods } from './foodSyncThunks';
 import { foodsApi } from '../../api/foodsApi';
 import { callEndpoint } from '../callEndpoint';
@@ -15,10 +15,4 @@ export function saveLibraryFood(id, body) {
       })),
     );
   };
-}
-
-export function toggleFavouriteFood(foodId) {
-  return updateDocument(FAVOURITE_FOOD_IDS, (foodIds) =>
-    foodIds.includes(foodId) ? foodIds.filter((id) => id !== foodId) : [foodId, ...foodIds],
-  );
 }

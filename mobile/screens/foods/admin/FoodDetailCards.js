@@ -9,7 +9,7 @@ import { GramsField, OptionalNutrientFields } from '../GramsFields';
 const STATES = ['asEaten', 'cooked', 'raw', 'dry'];
 const FIBRE_CONVENTIONS = ['included', 'excluded', 'unspecified'];
 
-export function FoodDetailCards({ control }) {
+export function FoodDetailCards({ control, canEditAliases }) {
   const { t } = useTranslation();
   const createOptions = (values, group) =>
     values.map((value) => ({ value, label: t(`foods.${group}.${value}`) }));
@@ -18,14 +18,14 @@ export function FoodDetailCards({ control }) {
       <Card title={t('foods.admin.names')}>
         <TextField control={control} name="name" label={t('foods.admin.englishName')} />
         <TextField control={control} name="nameZh" label={t('foods.admin.chineseName')} />
-        <TextField
+        {canEditAliases && <TextField
           multiline
           control={control}
           name="aliases"
           label={t('foods.admin.aliases')}
           hint={t('foods.admin.aliasesHint')}
           autoCapitalize="none"
-        />
+        />}
       </Card>
       <Card title={t('foods.admin.nutrients')} subtitle={t('foods.form.nutrientsHint')}>
         <GramsField control={control} name="carbsPer100g" label={t('foods.form.carbs.per100g')} />

@@ -24,6 +24,8 @@ import { useToast } from '../../../components/toast';
 import { useServices } from '../../../store/dependencies';
 import { saveLibraryFood } from '../../../store/foods/libraryFoodThunks';
 
+const ADDED_FOOD_ID_PREFIX = 'admin-';
+
 /** Edits `food`, or without it adds one. Saving a retired food restores it. */
 export function LibraryFoodEditor({ food }) {
   const { t } = useTranslation();
@@ -32,7 +34,7 @@ export function LibraryFoodEditor({ food }) {
   const { createUuid } = useServices();
   const { confirmAction } = useDialogs();
   const { showSuccess } = useToast();
-  const [id] = useState(() => food?.id ?? `admin-${createUuid()}`);
+  const [id] = useState(() => food?.id ?? ADDED_FOOD_ID_PREFIX + createUuid());
   const { control, formState, handleSubmit } = useForm({
     defaultValues: convertToLibraryFoodValues(food),
     resolver: yupResolver(createLibraryFoodSchema(t)),
@@ -91,7 +93,8 @@ export function LibraryFoodEditor({ food }) {
     >
       <ScrollBody>
         {food?.retired && <Notice icon="archive" message={t('foods.admin.retiredNotice')} />}
-        <FoodDetailCards control={control} />
+        {/* Search takes a bundled food's aliases from the catalog. */}
+<FoodDetailCards control={control} canEditAliases={id.startsWith(ADDED_FOOD_ID_PREFIX)} />
         <PortionsCard control={control} />
       </ScrollBody>
     </Screen>
