@@ -53,6 +53,8 @@ test('food search and a meal', async ({ page }) => {
   await getTextbox(page, t('foods.portion.count')).fill('1.2.3');
   await saveScreenshot(page, 'foods-portion-error');
   await getTextbox(page, t('foods.portion.count')).fill('1');
+  await getButton(page, t('foods.reverse.use')).scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'foods-portion-details');
   await getButton(page, t('foods.meal.add')).click();
 
   await addFirstResult(page, 'apple');
@@ -82,7 +84,8 @@ test('categories, labelled foods and sources', async ({ page }) => {
   await saveScreenshot(page, 'foods-dry');
   await getButton(page, t('common.close')).click();
   await saveScreenshot(page, 'foods-dry-results');
-  await openFirstResult(page, '肉夹馍');
+  await openFirstResult(page, 'glucose tablets');
+  await getButton(page, t('foods.reverse.use')).click();
   await saveScreenshot(page, 'foods-recipe');
 });
 
@@ -100,6 +103,13 @@ test('custom food', async ({ page }) => {
   await getButton(page, t('foods.form.save')).click();
   await expect(getButton(page, t('foods.meal.add'))).toBeVisible();
   await saveScreenshot(page, 'foods-custom-portion');
+
+  await getButton(page, t('foods.custom.edit')).click();
+  await expect(getTextbox(page, t('foods.form.carbs.perServing'))).toHaveValue('22.5');
+  await getButton(page, t('common.delete')).click();
+  await saveScreenshot(page, 'foods-custom-delete');
+  await confirmDialog(page, t('common.delete'));
+  await expect(getText(page, t('foods.noResult.message'))).toBeVisible();
 });
 
 test('food editor', async ({ page }) => {
@@ -121,7 +131,7 @@ test('food editor', async ({ page }) => {
   await confirmDialog(page, t('foods.admin.retire'));
   await searchFoods(page, '');
   await saveScreenshot(page, 'foods-admin-changes');
-  await page.getByRole('button', { name: t('foods.collections.dairy') }).click();
+  await page.getByRole('button', { name: /^(Quail egg|鹌鹑蛋)/ }).click();
   await getButton(page, t('foods.admin.restore')).click();
   await expect(page.getByRole('searchbox')).toBeVisible();
   await getButton(page, t('common.back')).click();

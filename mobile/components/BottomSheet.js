@@ -64,7 +64,11 @@ export function BottomSheet({
                 onPress={onDismiss}
               />
             </Row>
-{subtitle ? (<Text variant="caption" color="textMuted" style={styles.subtitle}>{subtitle}</Text>) : null}
+            {subtitle ? (
+              <Text variant="caption" color="textMuted" style={styles.subtitle}>
+                {subtitle}
+              </Text>
+            ) : null}
             {isFullHeight ? children : <ScrollBody>{children}</ScrollBody>}
             {footer ? <View style={styles.footer}>{footer}</View> : null}
           </View>
@@ -81,6 +85,6 @@ const styles = StyleSheet.create({
   backdrop: { position: 'absolute', inset: 0 },
   sheet: { flexShrink: 1, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
   titleRow: { paddingLeft: SPACING.lg, paddingRight: SPACING.sm, paddingTop: SPACING.md },
-  subtitle: { paddingHorizontal: SPACING.lg },
+  subtitle: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
   footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
 });

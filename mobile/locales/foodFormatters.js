@@ -28,7 +28,9 @@ export function formatPortion(t, language, portion) {
 /** Formats an amount as "1.5 × small bowl" or "120 g". */
 export function formatAmount(t, language, { portion, quantity }) {
   if (portion === null) return formatGrams(t, quantity);
-  return t('foods.portionQuantity', { quantity, portion: formatFoodName(language, portion) });
+  // A Chinese portion name is a measure word, which follows the number directly.
+  if (language === 'zh-CN' && portion.nameZh) return `${quantity} ${portion.nameZh}`;
+  return `${quantity} × ${portion.name}`;
 }
 
 /** Returns `{ value, basis }`: the food's carbs, and "per 100 g" or "per serving". */

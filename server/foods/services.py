@@ -51,7 +51,8 @@ def save_custom_food(*, owner_user: User, fields: dict[str, Any]) -> CustomFood:
 
     The owner's row lock makes revisions commit in order, so a cursor never skips one.
     """
-    owned_foods = User.objects.select_for_update(no_key=True).get(id=owner_user.id).custom_foods
+    User.objects.select_for_update(no_key=True).get(id=owner_user.id)
+    owned_foods = CustomFood.objects.filter(owner_user=owner_user)
     stored_food = owned_foods.filter(id=fields["id"]).first()
     if stored_food and stored_food.updated_at >= fields["updated_at"]:
         return stored_food

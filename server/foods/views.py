@@ -6,7 +6,7 @@ from rest_framework.views import APIView
 
 from accounts.permissions import IsAdmin
 from core.requests import get_user, validate_body
-from foods.models import Food
+from foods.models import CustomFood, Food
 from foods.serializers import (
     CustomFoodChangesSerializer,
     CustomFoodSerializer,
@@ -49,7 +49,7 @@ class CustomFoodsView(APIView):
     @extend_schema(parameters=[FoodCursorSerializer], responses=CustomFoodChangesSerializer)
     def get(self, request: Request) -> Response:
         """Lists the user's custom foods that changed after `cursor`, deleted ones included."""
-        foods = get_user(request).custom_foods.all()
+        foods = CustomFood.objects.filter(owner_user=get_user(request))
         page = list_changes(foods=foods, cursor=parse_cursor(request))
         return Response(CustomFoodChangesSerializer(page).data)
 

@@ -27,7 +27,9 @@ export function FoodRow({ food, usage, onPress }) {
   const name = formatFoodName(i18n.language, food);
   const density = formatCarbDensity(t, food);
   const useCount = usage?.useCountsByFoodId[food.id];
-  const detail = useCount ? t('foods.useCount', { count: useCount }) : describeFood(t, i18n.language, food);
+  const detail = useCount
+    ? t('foods.useCount', { count: useCount })
+    : describeFood(t, i18n.language, food);
   const stateLabel = isUnprepared(food) && t(`foods.states.${food.state}`);
   const retiredLabel = food.retired && t('foods.admin.retired');
   return (

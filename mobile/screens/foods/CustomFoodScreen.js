@@ -55,7 +55,7 @@ export function CustomFoodScreen({ navigation, route }) {
 
   async function deleteFood() {
     const isConfirmed = await confirmAction({
-      title: t('foods.custom.deleteTitle', { name: record.name }),
+      title: t('foods.custom.deleteTitle'),
       message: t('foods.custom.deleteMessage'),
       confirmLabel: t('common.delete'),
       tone: 'danger',

@@ -13,7 +13,11 @@ export function NutrientSummary({ food, amount }) {
     <Row align="flex-start">
       {nutrients.map(({ nutrient, grams }) => (
         <Column key={nutrient} accessible fill align="center">
-          <Quantity variant="section" value={amount.quantity === null ? '–' : String(grams)} unit={t('common.units.grams')} />
+          <Quantity
+            variant="section"
+            value={amount.quantity === null ? '–' : String(grams)}
+            unit={t('common.units.grams')}
+          />
           <Text variant="caption" color="textMuted" align="center">
             {t(`foods.nutrients.${nutrient}`)}
           </Text>

@@ -25,12 +25,13 @@ function Answer({ amount, portion, onUseAmount }) {
       </Text>
     );
   }
+  const amountText = formatAmount(t, i18n.language, amount);
   const portionQuantity = portion?.grams ? roundToDecimals(amount.quantity / portion.grams, 1) : 0;
   return (
     <Row>
       <Column fill aria-live="polite">
         <Text variant="section" color="carbs">
-          {t('foods.reverse.answer', { amount: formatAmount(t, i18n.language, amount) })}
+          {amount.portion ? amountText : t('foods.reverse.answer', { amount: amountText })}
         </Text>
         {portionQuantity > 0 && (
           <Text variant="caption" color="textMuted">

@@ -18,14 +18,16 @@ export function FoodDetailCards({ control, canEditAliases }) {
       <Card title={t('foods.admin.names')}>
         <TextField control={control} name="name" label={t('foods.admin.englishName')} />
         <TextField control={control} name="nameZh" label={t('foods.admin.chineseName')} />
-        {canEditAliases && <TextField
-          multiline
-          control={control}
-          name="aliases"
-          label={t('foods.admin.aliases')}
-          hint={t('foods.admin.aliasesHint')}
-          autoCapitalize="none"
-        />}
+        {canEditAliases && (
+          <TextField
+            multiline
+            control={control}
+            name="aliases"
+            label={t('foods.admin.aliases')}
+            hint={t('foods.admin.aliasesHint')}
+            autoCapitalize="none"
+          />
+        )}
       </Card>
       <Card title={t('foods.admin.nutrients')} subtitle={t('foods.form.nutrientsHint')}>
         <GramsField control={control} name="carbsPer100g" label={t('foods.form.carbs.per100g')} />

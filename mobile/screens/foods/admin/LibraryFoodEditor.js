@@ -94,7 +94,7 @@ export function LibraryFoodEditor({ food }) {
       <ScrollBody>
         {food?.retired && <Notice icon="archive" message={t('foods.admin.retiredNotice')} />}
         {/* Search takes a bundled food's aliases from the catalog. */}
-<FoodDetailCards control={control} canEditAliases={id.startsWith(ADDED_FOOD_ID_PREFIX)} />
+        <FoodDetailCards control={control} canEditAliases={id.startsWith(ADDED_FOOD_ID_PREFIX)} />
         <PortionsCard control={control} />
       </ScrollBody>
     </Screen>
