@@ -14,12 +14,7 @@ import {
   formatReadingExtremes,
   joinQuantity,
 } from '../../locales/entryFormatters';
-import {
-  formatDay,
-  formatEntryTime,
-  formatTimeInRange,
-  joinDetails,
-} from '../../locales/formatters';
+import { formatDay, formatEntryTime, formatTimeInRange } from '../../locales/formatters';
 
 // A touch selects by time. Height only separates entries at about the same time.
 const VERTICAL_DISTANCE_WEIGHT = 0.1;
@@ -62,7 +57,7 @@ export function EntriesChart({ entries, profile, timeAxis, height, highlightedId
       x,
       y,
       title: joinQuantity(formatEntryQuantity(t, entry, profile.unit)),
-      detail: joinDetails([time, formatEntryTitle(t, entry, profile)]),
+      detail: `${time}\n${formatEntryTitle(t, entry, profile)}`,
     };
   }
 
