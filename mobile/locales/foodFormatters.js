@@ -2,6 +2,8 @@ import { joinDetails } from './formatters';
 import { hasKnownWeight } from '../domain/foods/portions';
 import { formatDecimal } from '../domain/numbers';
 
+const SMALL_PORTION_CARBS_G = 10;
+
 /** Returns the name of a food or an ingredient, in English if it has none in `language`. */
 export function formatFoodName(language, { name, nameZh }) {
   return (language === 'zh-CN' && nameZh) || name;
@@ -23,6 +25,15 @@ export function formatPortion(t, language, portion) {
     formatPortionName(language, portion),
     portion.isApproximate ? t('foods.approximate', { weight }) : weight,
   ]);
+}
+
+/** A small portion keeps a decimal, because people multiply it: 20 pieces of 0.6 g are not 20 g. */
+export function formatPortionCarbs(t, language, food, portion) {
+  const carbsG = (food.carbsPer100g * portion.grams) / 100;
+  return t('foods.portionCarbs', {
+    portion: formatPortionName(language, portion),
+    carbsG: formatDecimal(carbsG, carbsG < SMALL_PORTION_CARBS_G ? 1 : 0),
+  });
 }
 
 /** Formats an amount as "1.5 × small bowl" or "120 g". */

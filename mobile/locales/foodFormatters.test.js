@@ -1,6 +1,6 @@
-import { formatAmount, formatFoodName, formatPortion } from './foodFormatters';
+import { formatAmount, formatFoodName, formatPortion, formatPortionCarbs } from './foodFormatters';
 import { createI18n } from './i18n';
-import { BOWL } from '../test/foodFactories';
+import { BOWL, buildFood } from '../test/foodFactories';
 
 test('a food without a Chinese name keeps its English one', () => {
   expect(formatFoodName('zh-CN', { name: 'Rice', nameZh: '' })).toBe('Rice');
@@ -8,6 +8,13 @@ test('a food without a Chinese name keeps its English one', () => {
 
 test('an approximate portion says so', () => {
   expect(formatPortion(createI18n('en').t, 'en', BOWL)).toBe('Bowl · about 150 g');
+});
+
+test.each([
+  [{ name: 'piece', grams: 2 }, 'Piece ≈ 0.6 g carbs'],
+  [BOWL, 'Bowl ≈ 42 g carbs'],
+])('formats the carbs of %j as "%s"', (portion, expectedText) => {
+  expect(formatPortionCarbs(createI18n('en').t, 'en', buildFood(), portion)).toBe(expectedText);
 });
 
 test.each([

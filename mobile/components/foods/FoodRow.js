@@ -2,8 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import { CUSTOM_FOOD_ICON, FOOD_CATEGORY_ICONS } from './categoryIcons';
 import { isUnprepared } from '../../domain/foods/catalog';
-import { computeCarbs } from '../../domain/foods/portions';
-import { formatCarbDensity, formatFoodName, formatPortionName } from '../../locales/foodFormatters';
+import {
+  formatCarbDensity,
+  formatFoodName,
+  formatPortionCarbs,
+} from '../../locales/foodFormatters';
 import { joinDetails } from '../../locales/formatters';
 import { Column, Row } from '../Layout';
 import { ListRow } from '../ListRow';
@@ -15,10 +18,7 @@ function describeFood(t, language, food) {
   const [portion] = food.portions;
   if (food.custom) return t('foods.collections.custom');
   if (!portion) return t(`foods.collections.${food.category}`);
-  return t('foods.portionCarbs', {
-    portion: formatPortionName(language, portion),
-    carbsG: computeCarbs(food, portion.grams),
-  });
+  return formatPortionCarbs(t, language, food, portion);
 }
 
 /** `usage`, from useFoodUsage, is optional. */
