@@ -9,7 +9,7 @@ export function formatFoodName(language, { name, nameZh }) {
   return (language === 'zh-CN' && nameZh) || name;
 }
 
-export function formatPortionName(language, portion) {
+function formatPortionName(language, portion) {
   const name = formatFoodName(language, portion);
   return name.charAt(0).toUpperCase() + name.slice(1);
 }

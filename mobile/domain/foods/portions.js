@@ -24,7 +24,7 @@ function roundCarbs(food, carbsG) {
 }
 
 /** Returns the carbs in `grams` of `food`, rounded as they are shown and logged. */
-export function computeCarbs(food, grams) {
+function computeCarbs(food, grams) {
   return roundCarbs(food, (food.carbsPer100g * grams) / 100);
 }
 
