@@ -812,7 +812,19 @@ components:
           type: string
         emergencyPhone:
           type: string
+        clinicName:
+          type: string
+        clinicAddress:
+          type: string
+        clinicPhone:
+          type: string
+        bankTransferDetails:
+          type: string
       required:
+      - bankTransferDetails
+      - clinicAddress
+      - clinicName
+      - clinicPhone
       - emergencyPhone
       - helplinePhone
     CarbsRange:

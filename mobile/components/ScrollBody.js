@@ -41,6 +41,9 @@ export function ScrollBody({ onRefresh, children }) {
       onScroll={({ nativeEvent }) => {
         viewportRef.current.offset = nativeEvent.contentOffset.y;
       }}
+      onContentSizeChange={() => {
+        if (Keyboard.isVisible()) revealFocusedField(scrollViewRef.current, viewportRef.current);
+      }}
       scrollEventThrottle={50}
     >
       {children}

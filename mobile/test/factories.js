@@ -10,7 +10,14 @@ export const TEST_USER = {
   verified: false,
 };
 
-export const TEST_APP_CONFIG = { helplinePhone: '+1 202 555 0199', emergencyPhone: '120' };
+export const TEST_APP_CONFIG = {
+  helplinePhone: '+1 202 555 0199',
+  emergencyPhone: '120',
+  clinicName: 'Test Clinic',
+  clinicAddress: '1 Example Road',
+  clinicPhone: '+1 202 555 0198',
+  bankTransferDetails: 'Test Bank 0000 1111',
+};
 
 export function buildProfile(overrides) {
   return {

@@ -17,6 +17,7 @@ INSTALLED_APPS = [
     "rest_framework",
     "rest_framework_simplejwt.token_blacklist",
     "drf_spectacular",
+    "django_filters",
     "core",
     "accounts",
     "profiles",
@@ -24,6 +25,14 @@ INSTALLED_APPS = [
     "foods",
     "recognition",
     "nutrition_labels",
+    "notifications",
+    "staff",
+    "consultations",
+    "care",
+    "devices",
+    "community",
+    "learning",
+    "shop",
 ]
 
 MIDDLEWARE = [
@@ -50,6 +59,14 @@ THROTTLE_RATES = {
     "sign_in_attempt_per_address": "120/hour",
     "invitation_redemption": "10/hour",
     "photo_recognition": "60/hour",
+    "staff_application": "5/day",
+    "consultation_creation": "10/day",
+    "chat_message": "60/minute",
+    "post_creation": "10/hour",
+    "post_image_upload": "120/hour",
+    "comment_creation": "60/hour",
+    "post_report": "30/hour",
+    "order_request": "20/hour",
 }
 
 REST_FRAMEWORK: dict[str, Any] = {
@@ -91,6 +108,26 @@ CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
         "task": "recognition.tasks.delete_expired_photos",
         "schedule": crontab(hour=19, minute=15),
     },
+    "delete_requested_accounts": {
+        "task": "accounts.tasks.delete_requested_accounts",
+        "schedule": crontab(hour=19, minute=30),
+    },
+    "escalate_waiting_consultations": {
+        "task": "consultations.tasks.escalate_waiting_consultations",
+        "schedule": crontab(minute="*/10"),
+    },
+    "advance_care_plans": {
+        "task": "care.tasks.advance_care_plans",
+        "schedule": crontab(minute=5),
+    },
+    "mark_missed_follow_ups": {
+        "task": "care.tasks.mark_missed_follow_ups",
+        "schedule": crontab(minute=10),
+    },
+    "cancel_unpaid_orders": {
+        "task": "shop.tasks.cancel_unpaid_orders",
+        "schedule": crontab(minute=15),
+    },
 }
 
 CARB_RECOGNIZER = env.str(
@@ -101,3 +138,5 @@ INFERENCE_CONCURRENCY = env.int("INFERENCE_CONCURRENCY", default=2)
 
 PHONE_DEFAULT_REGION = env.str("PHONE_DEFAULT_REGION", default="CN")
 EMERGENCY_PHONE = env.str("EMERGENCY_PHONE", default="120")
+# Care plan dates change at midnight in this zone.
+CLINIC_TIME_ZONE = env.str("CLINIC_TIME_ZONE", default="Asia/Shanghai")

@@ -18,12 +18,32 @@ CACHES = {
     "default": {"BACKEND": "django.core.cache.backends.redis.RedisCache", "LOCATION": REDIS_URL}
 }
 CELERY_BROKER_URL = REDIS_URL
+CHANNEL_LAYERS = {
+    "default": {
+        "BACKEND": "channels_redis.core.RedisChannelLayer",
+        "CONFIG": {"hosts": [REDIS_URL]},
+    }
+}
 
 SMS_SENDER = "accounts.sms.GatewaySmsSender"
 SMS_GATEWAY_URL = env.str("SMS_GATEWAY_URL")
 SMS_GATEWAY_TOKEN = env.str("SMS_GATEWAY_TOKEN")
 
+PUSH_SENDER = "notifications.push.GatewayPushSender"
+# Without a URL, notifications are only listed in the app.
+PUSH_GATEWAY_URL = env.str("PUSH_GATEWAY_URL", default="")
+PUSH_GATEWAY_TOKEN = env.str("PUSH_GATEWAY_TOKEN", default="")
+
+vars().update(env.email_url("EMAIL_URL"))
+EMAIL_TIMEOUT = 10
+OPERATOR_EMAIL = env.str("OPERATOR_EMAIL")
+DEFAULT_FROM_EMAIL = OPERATOR_EMAIL
+
 HELPLINE_PHONE = env.str("HELPLINE_PHONE")
+CLINIC_NAME = env.str("CLINIC_NAME")
+CLINIC_ADDRESS = env.str("CLINIC_ADDRESS")
+CLINIC_PHONE = env.str("CLINIC_PHONE")
+BANK_TRANSFER_DETAILS = env.str("BANK_TRANSFER_DETAILS")
 
 SECURE_PROXY_SSL_HEADER = ("HTTP_X_FORWARDED_PROTO", "https")
 SECURE_SSL_REDIRECT = True

@@ -8,4 +8,12 @@ urlpatterns: list[URLPattern | URLResolver] = [
     path("", include("foods.urls")),
     path("", include("recognition.urls")),
     path("", include("nutrition_labels.urls")),
+    path("", include("notifications.urls")),
+    path("", include("staff.urls")),
+    path("", include("consultations.urls")),
+    path("", include("care.urls")),
+    path("", include("devices.urls")),
+    path("", include("community.urls")),
+    path("", include("learning.urls")),
+    path("", include("shop.urls")),
 ]

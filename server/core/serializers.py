@@ -10,6 +10,10 @@ class ErrorSerializer(serializers.Serializer):
 class AppConfigSerializer(serializers.Serializer):
     helpline_phone = serializers.CharField()
     emergency_phone = serializers.CharField()
+    clinic_name = serializers.CharField()
+    clinic_address = serializers.CharField()
+    clinic_phone = serializers.CharField()
+    bank_transfer_details = serializers.CharField()
 
 
 class HealthSerializer(serializers.Serializer):

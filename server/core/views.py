@@ -27,6 +27,10 @@ class AppConfigView(PublicView):
         app_config = {
             "helpline_phone": settings.HELPLINE_PHONE,
             "emergency_phone": settings.EMERGENCY_PHONE,
+            "clinic_name": settings.CLINIC_NAME,
+            "clinic_address": settings.CLINIC_ADDRESS,
+            "clinic_phone": settings.CLINIC_PHONE,
+            "bank_transfer_details": settings.BANK_TRANSFER_DETAILS,
         }
         return Response(AppConfigSerializer(app_config).data)
 

@@ -30,7 +30,13 @@ def build_production_environment() -> dict[str, str]:
         # Nothing listens on the gateway's port, so a message is refused at once.
         "SMS_GATEWAY_URL": f"http://127.0.0.1:{find_free_port()}/sms",
         "SMS_GATEWAY_TOKEN": "unused",
+        "EMAIL_URL": "dummymail://",
+        "OPERATOR_EMAIL": settings.OPERATOR_EMAIL,
         "HELPLINE_PHONE": settings.HELPLINE_PHONE,
+        "CLINIC_NAME": settings.CLINIC_NAME,
+        "CLINIC_ADDRESS": settings.CLINIC_ADDRESS,
+        "CLINIC_PHONE": settings.CLINIC_PHONE,
+        "BANK_TRANSFER_DETAILS": settings.BANK_TRANSFER_DETAILS,
     }
 
 

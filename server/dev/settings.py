@@ -22,13 +22,25 @@ REST_FRAMEWORK = {
 }
 
 CELERY_TASK_ALWAYS_EAGER = True
+CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
 
 SMS_SENDER = "dev.fake_sms.FakeSmsSender"
 SMS_GATEWAY_URL = ""
 SMS_GATEWAY_TOKEN = ""
 
-# A number from the range that is reserved for fiction.
+PUSH_SENDER = "dev.fake_push.FakePushSender"
+PUSH_GATEWAY_URL = ""
+PUSH_GATEWAY_TOKEN = ""
+
+EMAIL_BACKEND = "django.core.mail.backends.console.EmailBackend"
+OPERATOR_EMAIL = "operator@example.com"
+
+# Numbers from the range that is reserved for fiction.
 HELPLINE_PHONE = env.str("HELPLINE_PHONE", default="+1 202 555 0199")
+CLINIC_PHONE = "+1 202 555 0198"
+CLINIC_NAME = "Demo Diabetes Clinic"
+CLINIC_ADDRESS = "1 Example Road, Sample District"
+BANK_TRANSFER_DETAILS = "Demo Bank, Isletta Supplies, 0000 1111 2222 3333"
 
 DEMO_TIME_ZONE = env.str("DEMO_TIME_ZONE", default="UTC")
 

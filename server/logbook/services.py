@@ -5,6 +5,7 @@ from django.db import transaction
 
 from accounts.models import User
 from logbook.models import LogEntry
+from profiles.access import ProfileNotFoundError
 from profiles.models import PatientProfile
 
 EntryFields = dict[str, Any]
@@ -26,7 +27,9 @@ def upsert_entries(
     Returns, for each of `entries`, the version that supersedes it, or None if it was written.
     The profile's row lock makes revisions commit in order, so a cursor never skips one.
     """
-    profile = PatientProfile.objects.select_for_update(no_key=True).get(id=profile_id)
+    profile = PatientProfile.objects.select_for_update(no_key=True).filter(id=profile_id).first()
+    if profile is None:
+        raise ProfileNotFoundError(profile_id)
     stored_entries = profile.entries.filter(id__in=[fields["id"] for fields in entries])
     newest_by_id = {entry.id: entry for entry in stored_entries}
 

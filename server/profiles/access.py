@@ -14,6 +14,12 @@ Role = ProfileAccessGrant.Role
 CAREGIVER_ROLES = [Role.EDITOR, Role.VIEWER]
 
 
+class ProfileNotFoundError(ApiError):
+    def __init__(self, profile_id: UUID) -> None:
+        message = f"No accessible profile has id {profile_id}"
+        super().__init__("profile_not_found", message, status.HTTP_404_NOT_FOUND)
+
+
 class AccessLevel(Enum):
     OWNER = auto()
     WRITE = auto()  # The owner and editors.
@@ -36,11 +42,7 @@ def get_accessible_profiles(user: User, level: AccessLevel) -> QuerySet[PatientP
 def get_accessible_profile(user: User, level: AccessLevel, profile_id: UUID) -> PatientProfile:
     profile = get_accessible_profiles(user, level).filter(id=profile_id).first()
     if profile is None:
-        raise ApiError(
-            "profile_not_found",
-            f"No accessible profile has id {profile_id}",
-            status.HTTP_404_NOT_FOUND,
-        )
+        raise ProfileNotFoundError(profile_id)
     return profile
 
 
