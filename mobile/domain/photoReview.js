@@ -20,6 +20,7 @@ import {
  */
 
 const MIN_CHECKED_CARBS_G = 5;
+const MAX_FRACTIONAL_QUANTITY = 3;
 const MAX_HOUSEHOLD_QUANTITY = 12;
 const MAX_HOUSEHOLD_ERROR_RATIO = 0.15;
 
@@ -112,8 +113,9 @@ export function summarizeReview(items, getFoodName) {
 export function findHouseholdAmount(portions, grams) {
   return portions
     .map((portion) => {
-      const stepCount = Math.round(grams / portion.grams / PORTION_QUANTITY_STEP);
-      return { portion, quantity: stepCount * PORTION_QUANTITY_STEP };
+      const exactQuantity = grams / portion.grams;
+      const step = exactQuantity < MAX_FRACTIONAL_QUANTITY ? PORTION_QUANTITY_STEP : 1;
+      return { portion, quantity: Math.round(exactQuantity / step) * step };
     })
     .filter(({ quantity }) => quantity <= MAX_HOUSEHOLD_QUANTITY)
     .find(

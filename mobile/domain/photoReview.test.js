@@ -123,6 +123,7 @@ test.each([
   [190, 1],
   [105, 0.5],
   [310, 1.5],
+  [920, 5],
   [150, undefined],
   [20, undefined],
 ])('%i g is described as %j bowls', (grams, expectedQuantity) => {

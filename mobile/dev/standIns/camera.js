@@ -18,7 +18,7 @@ const MEAL_PHOTO = { uri: `data:image/svg+xml;base64,${btoa(MEAL_SVG)}` };
 
 function Viewfinder({ ref, isTorchOn, onReady, style }) {
   useImperativeHandle(ref, () => ({ takePhoto: async () => MEAL_PHOTO }));
-  const torchStyle = isTorchOn && { filter: 'brightness(1.25)' };
+  const torchStyle = isTorchOn && { filter: 'brightness(1.05)' };
   return <Image source={MEAL_PHOTO} onLoad={onReady} style={[style, torchStyle]} />;
 }
 

@@ -60,7 +60,7 @@ async function renderPhotoCarbs({ recognizeMeal = () => ESTIMATE, camera, ...ser
 }
 
 async function confirmMeal() {
-  await pressControl('This portion is right: White rice, cooked', 'checkbox');
+  await pressControl('Portion looks right: White rice, cooked', 'checkbox');
   await pressControl('Confirm 42 g');
 }
 
@@ -121,6 +121,18 @@ test('Cancel aborts the upload', async () => {
   await pressControl('Cancel');
 
   expect(server.listRequests(RECOGNITION_ROUTE)[0].signal.aborted).toBe(true);
+});
+
+test('Label mode opens the label review with a 1600 pixel photo', async () => {
+  await renderPhotoCarbs();
+  await pressControl('Label', 'tab');
+
+  await pressControl('Choose from library');
+
+  expect(navigationRef.getCurrentRoute()).toMatchObject({
+    name: 'LabelReview',
+    params: { profileId: PROFILES[1].id, photo: { width: 1600 } },
+  });
 });
 
 test('the camera opens on return from the settings with its permission', async () => {

@@ -32,7 +32,9 @@ export function PhotoReviewScreen({ navigation, route }) {
         />
       );
     }
-    if (!estimate) return <RecognitionProgress onCancel={returnToCamera} />;
+    if (!estimate) {
+      return <RecognitionProgress title={t('photo.progress.title')} onCancel={returnToCamera} />;
+    }
     if (estimate.items.length === 0) {
       return <NoFoodFound onRetake={returnToCamera} onSearch={openFoodSearch} />;
     }

@@ -9,7 +9,7 @@ import { Text } from '../../components/Text';
 import { useTheme } from '../../components/ThemeProvider';
 import { getErrorMessage } from '../../locales/errorMessages';
 
-export function RecognitionProgress({ onCancel }) {
+export function RecognitionProgress({ title, onCancel }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
@@ -18,7 +18,7 @@ export function RecognitionProgress({ onCancel }) {
         <ActivityIndicator color={colors.primary} />
         <Column fill>
           <Text variant="section" role="heading">
-            {t('photo.progress.title')}
+            {title}
           </Text>
           <Text variant="caption" color="textMuted">
             {t('photo.progress.message')}

@@ -1,32 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { ItemAmount } from './ItemAmount';
+import { ItemHeading } from './ItemHeading';
+import { ItemPortion } from './ItemPortion';
 import { UnpreparedNotice } from './UnpreparedNotice';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
-import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { SPACING } from '../../constants/theme';
-import { requiresPortionCheck, swapItemFood } from '../../domain/photoReview';
+import { swapItemFood } from '../../domain/photoReview';
 import { formatFoodName } from '../../locales/foodFormatters';
-
-function PortionCheckbox({ isChecked, ...props }) {
-  const { t } = useTranslation();
-  return (
-    <Button
-      isCompact
-      role="checkbox"
-      aria-checked={isChecked}
-      variant="tinted"
-      tone={isChecked ? 'success' : 'warning'}
-      icon={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
-      label={isChecked ? t('photo.item.checked') : t('photo.item.check')}
-      {...props}
-    />
-  );
-}
 
 function AlternativeChips({ foods, onSwap, onOtherFoodPress }) {
   const { t, i18n } = useTranslation();
@@ -35,8 +19,10 @@ function AlternativeChips({ foods, onSwap, onOtherFoodPress }) {
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
+      style={styles.chipScrollView}
     >
-      <Row>
+      <Row style={styles.chips}>
+        <Chip icon="search" label={t('photo.item.otherFood')} onPress={onOtherFoodPress} />
         {foods.map((food) => (
           <Chip
             key={food.id}
@@ -44,39 +30,29 @@ function AlternativeChips({ foods, onSwap, onOtherFoodPress }) {
             onPress={() => onSwap(food)}
           />
         ))}
-        <Chip icon="search" label={t('photo.item.otherFood')} onPress={onOtherFoodPress} />
       </Row>
     </ScrollView>
   );
 }
 
 export function ReviewItemRow({ item, onChange, onPortionPress, onOtherFoodPress }) {
-  const { t, i18n } = useTranslation();
+  const { i18n } = useTranslation();
   const name = formatFoodName(i18n.language, item.food);
   return (
     <Column role="group" aria-label={name} gap="xs" style={styles.item}>
-      <ItemAmount item={item} name={name} onChange={onChange} onPortionPress={onPortionPress} />
+      <ItemHeading
+        item={item}
+        name={name}
+        onPress={onPortionPress}
+        onRemove={() => onChange({ ...item, isRemoved: true })}
+      />
       <UnpreparedNotice food={item.food} />
-      <Row gap="xs">
-        <AlternativeChips
-          foods={item.alternatives}
-          onSwap={(food) => onChange(swapItemFood(item, food))}
-          onOtherFoodPress={onOtherFoodPress}
-        />
-        <IconButton
-          icon="trash-outline"
-          color="textMuted"
-          label={t('photo.item.remove', { name })}
-          onPress={() => onChange({ ...item, isRemoved: true })}
-        />
-      </Row>
-      {requiresPortionCheck(item) && (
-        <PortionCheckbox
-          aria-label={t('photo.item.checkLabel', { name })}
-          isChecked={item.isChecked}
-          onPress={() => onChange({ ...item, isChecked: !item.isChecked })}
-        />
-      )}
+      <AlternativeChips
+        foods={item.alternatives}
+        onSwap={(food) => onChange(swapItemFood(item, food))}
+        onOtherFoodPress={onOtherFoodPress}
+      />
+      <ItemPortion item={item} name={name} onChange={onChange} />
     </Column>
   );
 }
@@ -101,6 +77,8 @@ export function RemovedItemRow({ item, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  item: { paddingVertical: SPACING.md },
+  item: { paddingTop: SPACING.sm, paddingBottom: SPACING.md },
+  chipScrollView: { flexGrow: 0, marginHorizontal: -SPACING.lg },
+  chips: { paddingHorizontal: SPACING.lg },
   removedItem: { paddingVertical: SPACING.xs },
 });

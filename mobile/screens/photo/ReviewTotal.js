@@ -42,6 +42,6 @@ export function ReviewTotal({ summary, carbsRange }) {
 }
 
 const styles = StyleSheet.create({
-  total: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg },
+  total: { padding: SPACING.lg, paddingBottom: SPACING.xs },
   quantity: { maxWidth: '62%' },
 });
