@@ -29,7 +29,7 @@ def find_repeat_meal(
     estimate_ids, encoded_embeddings = zip(*candidates, strict=True)
     embeddings = np.frombuffer(b"".join(encoded_embeddings), dtype=EMBEDDING_DTYPE)
     # Rounding makes identical embeddings tie, and argmax takes the first of a tie.
-    similarities = (embeddings.reshape(len(candidates), -1) @ np.asarray(embedding)).round(6)
+    similarities = np.vecdot(embeddings.reshape(len(candidates), -1), embedding).round(6)
     if similarities.max() < recognizer.repeat_meal_similarity:
         return None
     return PhotoEstimate.objects.filter(id=estimate_ids[similarities.argmax()]).first()

@@ -13,7 +13,6 @@ from rest_framework import status
 from accounts.models import User
 from core.errors import ApiError
 from core.images import encode_jpeg
-from core.inference import reserve_inference_slot
 from profiles.access import AccessLevel, get_accessible_profile
 from profiles.models import PatientProfile
 from recognition.items import EstimatedItem, build_estimated_items
@@ -72,14 +71,13 @@ def estimate_carbs(
 
 
 def recognize_meal(recognizer: CarbRecognizer, image: Image.Image) -> Recognition:
-    with reserve_inference_slot():
-        try:
-            return recognizer.recognize_meal(image)
-        except Exception as error:
-            logger.exception("%s failed", type(recognizer).__name__)
-            raise ApiError(
-                "recognition_failed", "The recognizer failed", status.HTTP_503_SERVICE_UNAVAILABLE
-            ) from error
+    try:
+        return recognizer.recognize_meal(image)
+    except Exception as error:
+        logger.exception("%s failed", type(recognizer).__name__)
+        raise ApiError(
+            "recognition_failed", "The recognizer failed", status.HTTP_503_SERVICE_UNAVAILABLE
+        ) from error
 
 
 @transaction.atomic

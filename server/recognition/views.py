@@ -14,6 +14,7 @@ from rest_framework.response import Response
 from rest_framework.throttling import ScopedRateThrottle
 from rest_framework.views import APIView
 
+from core.inference import reserve_inference_slot
 from core.requests import get_user, validate_body
 from profiles.access import AccessLevel, get_accessible_profiles
 from recognition.models import PhotoEstimate
@@ -43,8 +44,12 @@ class PhotoCarbsView(APIView):
     @extend_schema(request=MealPhotoSerializer, responses=PhotoCarbsSerializer)
     def post(self, request: Request) -> Response:
         """Estimates the foods in a meal photo, for the user to review."""
-        body = validate_body(request, MealPhotoSerializer)
-        result = estimate_carbs(user=get_user(request), recognizer=self.get_recognizer(), **body)
+        # Decoding and storing a photo are CPU-bound too, so they share the inference's slot.
+        with reserve_inference_slot():
+            body = validate_body(request, MealPhotoSerializer)
+            result = estimate_carbs(
+                user=get_user(request), recognizer=self.get_recognizer(), **body
+            )
         return Response(PhotoCarbsSerializer(result).data)
 
 
