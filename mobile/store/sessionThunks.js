@@ -17,7 +17,8 @@ export function loadStoredState() {
 }
 
 /**
- * Stores `await computeChanges(session)`, and removes the log of any profile that it drops.
+ * Stores `await computeChanges(session)`. For each profile that it drops, it removes the log and the
+ * cache documents whose name ends in `:<profileId>`.
  * Updates are serialised, so that a slow refresh cannot undo a later change.
  */
 export function updateSession(computeChanges) {
@@ -29,6 +30,8 @@ export function updateSession(computeChanges) {
       const keptIds = newSession.profiles.map(({ id }) => id);
       for (const profile of session.profiles.filter(({ id }) => !keptIds.includes(id))) {
         await logRepositories.getRepository(session.user.id, profile.id).removeSyncedData();
+        const cacheKeys = await storage.listKeys(getCachePrefix(session.user.id));
+        await storage.removeKeys(cacheKeys.filter((key) => key.endsWith(`:${profile.id}`)));
       }
       await storage.writeValue(SESSION_KEY, newSession);
       dispatch(sessionChanged(newSession));
