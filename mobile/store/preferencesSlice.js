@@ -8,6 +8,7 @@ export const preferencesSlice = createSlice({
   initialState: {
     activeProfileId: null,
     hasAcceptedDisclaimer: false,
+    isLocationEnabled: true,
     language: null,
     themeName: null,
   },
