@@ -28,16 +28,24 @@ export class DayStore {
     return keys.map((key) => key.slice(this.dayPrefix.length)).sort();
   }
 
-  /** Returns a map from id to stored version that covers every stored id among `entries`. */
+  /** Returns a map from id to stored version that covers the ids and days of `entries`. */
   async findStoredVersions(entries) {
     const indexedIds = entries.filter((entry) => !isSensorReading(entry)).map(({ id }) => id);
     const indexedDays = (await this.index.readValues(indexedIds)).filter(Boolean);
+    const ownDays = new Set([...indexedDays, ...groupEntriesByDay(entries).keys()]);
+    const entryLists = [...(await this.readDays([...ownDays])).values()];
     // The same sensor reading imported under another time zone can be on an adjacent day.
-    const sensorDays = [...new Set(entries.filter(isSensorReading).map(getEntryDay))].flatMap(
-      (day) => [addDays(day, -1), day, addDays(day, 1)],
-    );
-    const entriesByDay = await this.readDays([...new Set([...indexedDays, ...sensorDays])]);
-    return new Map([...entriesByDay.values()].flat().map((entry) => [entry.id, entry]));
+    const sensorDays = [...groupEntriesByDay(entries.filter(isSensorReading)).keys()];
+    const adjacentDays = new Set(sensorDays.flatMap((day) => [addDays(day, -1), addDays(day, 1)]));
+    for (const day of adjacentDays) {
+      if (!ownDays.has(day)) entryLists.push(await this.readAdjacentDay(day));
+    }
+    return new Map(entryLists.flat().map((entry) => [entry.id, entry]));
+  }
+
+  /** An unreadable day counts as empty here, so that it does not block writes to its neighbours. */
+  async readAdjacentDay(day) {
+    return (await this.storage.readValue(this.dayPrefix + day).catch(() => null)) ?? [];
   }
 
   /** Computes, without writing, what `commitWrites` needs to put `entries` over `storedVersions`. */

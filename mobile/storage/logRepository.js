@@ -2,26 +2,18 @@ import { Mutex } from 'async-mutex';
 
 import { DayStore } from './dayStore';
 import { getLogPrefix } from './keys';
+import { LogWriter } from './logWriter';
 import { ShardedMap } from './shardedMap';
-import {
-  collectRejectedEntries,
-  collectServerVersions,
-  isSupersededBy,
-  markFailed,
-  markPending,
-} from './syncResolution';
+import { collectRejectedEntries, collectServerVersions, markFailed } from './syncResolution';
 import { compareEntryTimes, isSensorReading } from '../domain/entries';
 import { AppError } from '../domain/errors';
 import { addDays, listDays } from '../domain/time';
 
 const INITIAL_SYNC_POSITION = { cursor: 0, lastSyncedAt: null };
+// Any edit or delete is newer, including one that this phone has not downloaded yet.
+const IMPORTED_UPDATED_AT = new Date(0).toISOString();
 
-const getIds = (entries) => entries.map(({ id }) => id);
-
-/**
- * One account's copy of one profile's log. A local change is written to the queue and then to its
- * day, so replaying the queue completes any change that was interrupted.
- */
+/** One account's copy of one profile's log. */
 export class LogRepository {
   constructor({ storage, clock, userId, profileId, onChange }) {
     const prefix = getLogPrefix(userId, profileId);
@@ -31,6 +23,7 @@ export class LogRepository {
     this.onChange = onChange;
     this.days = new DayStore(storage, prefix);
     this.queue = new ShardedMap(storage, `${prefix}queue:`);
+    this.writer = new LogWriter(this.days, this.queue);
     this.syncPositionKey = `${prefix}syncPosition`;
     this.mutex = new Mutex();
     this.needsReplay = true;
@@ -60,9 +53,15 @@ export class LogRepository {
     });
   }
 
+  /** Returns a map from id to entry or tombstone that covers the ids and days of `entries`. */
+  findStoredVersions(entries) {
+    return this.runRead(() => this.days.findStoredVersions(entries));
+  }
+
   /** Returns up to `maxCount` queued entries and tombstones in `syncState` pending or failed. */
   listQueuedEntries(syncState, maxCount) {
-    return this.runRead(() =>
+    // Reads no day, so that an unreadable one cannot block sign-out.
+    return this.mutex.runExclusive(() =>
       this.queue.findValues((entry) => entry.syncState === syncState, maxCount),
     );
   }
@@ -82,6 +81,27 @@ export class LogRepository {
     }));
   }
 
+  /**
+   * Saves and returns those of `entries` whose id is not stored, as an entry or as a tombstone.
+   * The optional `onProgress` receives fractions from 0 to 1.
+   */
+  importEntries(entries, onProgress) {
+    const importedFields = {
+      authorId: this.userId,
+      deleted: false,
+      updatedAt: IMPORTED_UPDATED_AT,
+    };
+    const buildVersion = (entry, stored) => (stored ? null : { ...entry, ...importedFields });
+    return this.changeEntriesInBulk(entries, buildVersion, onProgress);
+  }
+
+  /** Deletes and returns those of `entries` that are unchanged since importEntries saved them. */
+  deleteImportedEntries(entries, onProgress) {
+    const buildVersion = (_, stored) =>
+      stored?.updatedAt === IMPORTED_UPDATED_AT ? this.buildDeletionVersion(stored, true) : null;
+    return this.changeEntriesInBulk(entries, buildVersion, onProgress);
+  }
+
   /** Applies `changes` to the stored version of `entry`. An undefined value removes its field. */
   async updateEntry(entry, changes) {
     const [updatedEntry] = await this.changeEntries([entry], (_, storedEntry) => {
@@ -96,12 +116,14 @@ export class LogRepository {
     return updatedEntry;
   }
 
-  deleteEntries(entries) {
-    return this.setDeleted(entries, true);
+  deleteEntries(entries, onProgress) {
+    const buildVersion = (_, stored) => this.buildDeletionVersion(stored, true);
+    return this.changeEntriesInBulk(entries, buildVersion, onProgress);
   }
 
-  restoreEntries(entries) {
-    return this.setDeleted(entries, false);
+  restoreEntries(entries, onProgress) {
+    const buildVersion = (_, stored) => this.buildDeletionVersion(stored, false);
+    return this.changeEntriesInBulk(entries, buildVersion, onProgress);
   }
 
   retryFailedEntries(entries) {
@@ -126,8 +148,9 @@ export class LogRepository {
     const serverEntries = collectServerVersions(request.entries, response);
     const hasEntryChanges = request.entries.length + serverEntries.length > 0;
     return this.runWrite({ hasEntryChanges }, async () => {
-      await this.storeServerEntries(serverEntries);
-      await this.storeFailures(collectRejectedEntries(request.entries, response));
+      const dayError = await this.writer.storeServerEntries(serverEntries);
+      await this.writer.storeFailures(collectRejectedEntries(request.entries, response));
+      if (dayError) throw dayError;
       const position = await this.readSyncPosition();
       const wasCursorReset = position.cursor !== request.cursor;
       if (wasCursorReset) return;
@@ -140,7 +163,7 @@ export class LogRepository {
 
   markEntriesFailed(entries, syncErrorCode) {
     const failedEntries = entries.map((entry) => markFailed(entry, syncErrorCode));
-    return this.runWrite({}, () => this.storeFailures(failedEntries));
+    return this.runWrite({}, () => this.writer.storeFailures(failedEntries));
   }
 
   /** Removes everything but the queue. The cursor goes first, so that it never covers a gap. */
@@ -156,17 +179,18 @@ export class LogRepository {
 
   runRead(readData) {
     return this.mutex.runExclusive(async () => {
-      if (this.needsReplay) await this.replayQueue();
+      if (this.needsReplay) this.needsReplay = !(await this.writer.replayQueue());
       return readData();
     });
   }
 
   async runWrite({ isLocalChange = false, hasEntryChanges = true }, writeData) {
     const result = await this.runRead(async () => {
+      const wasReplayIncomplete = this.needsReplay;
       // Stays set if writeData throws part-way.
       this.needsReplay = true;
       const writeResult = await writeData();
-      this.needsReplay = false;
+      this.needsReplay = wasReplayIncomplete;
       return writeResult;
     });
     this.onChange({ isLocalChange, hasEntryChanges });
@@ -183,68 +207,20 @@ export class LogRepository {
     return new Date(Math.max(this.clock.getServerTimeMs(), earliestMs)).toISOString();
   }
 
-  setDeleted(entries, deleted) {
-    return this.changeEntries(entries, (_, storedEntry) => {
-      if (!storedEntry || storedEntry.deleted === deleted) return null;
-      return { ...storedEntry, deleted, updatedAt: this.createUpdatedAt(storedEntry) };
-    });
+  buildDeletionVersion(storedEntry, deleted) {
+    if (!storedEntry || storedEntry.deleted === deleted) return null;
+    return { ...storedEntry, deleted, updatedAt: this.createUpdatedAt(storedEntry) };
   }
 
-  /** Queues and returns `buildVersion(entry, storedEntry)` for each entry; null skips the entry. */
   changeEntries(entries, buildVersion) {
-    return this.runWrite({ isLocalChange: true }, async () => {
-      const storedVersions = await this.days.findStoredVersions(entries);
-      const versions = entries
-        .map((entry) => buildVersion(entry, storedVersions.get(entry.id)))
-        .filter(Boolean)
-        .map(markPending);
-      await this.enqueueEntries(versions, storedVersions);
-      return versions;
-    });
-  }
-
-  async enqueueEntries(entries, storedVersions) {
-    // Preparing reads the target days first, so an unreadable day leaves nothing in the queue.
-    const dayWrites = await this.days.prepareWrites(entries, storedVersions);
-    await this.queue.writeValues(entries.map((entry) => [entry.id, entry]));
-    await this.days.commitWrites(dayWrites);
-  }
-
-  async storeServerEntries(serverEntries) {
-    const queuedEntries = await this.queue.readValues(getIds(serverEntries));
-    const winningEntries = serverEntries.filter(
-      (entry, index) => !queuedEntries[index] || isSupersededBy(queuedEntries[index], entry),
+    return this.runWrite({ isLocalChange: true }, () =>
+      this.writer.changeEntries(entries, buildVersion),
     );
-    const storedVersions = await this.days.findStoredVersions(winningEntries);
-    await this.days.commitWrites(await this.days.prepareWrites(winningEntries, storedVersions));
-    const queuedIds = new Set(getIds(queuedEntries.filter(Boolean)));
-    await this.queue.removeValues(getIds(winningEntries).filter((id) => queuedIds.has(id)));
   }
 
-  async storeFailures(failedEntries) {
-    const queuedEntries = await this.queue.readValues(getIds(failedEntries));
-    // An entry that was edited during its upload stays pending.
-    const uneditedEntries = failedEntries.filter(
-      (entry, index) => queuedEntries[index]?.updatedAt === entry.updatedAt,
+  changeEntriesInBulk(entries, buildVersion, onProgress) {
+    return this.runWrite({ isLocalChange: true }, () =>
+      this.writer.changeEntriesInBulk(entries, buildVersion, onProgress),
     );
-    await this.enqueueEntries(uneditedEntries, await this.days.findStoredVersions(uneditedEntries));
-  }
-
-  async replayQueue() {
-    const queuedEntries = await this.queue.findValues(() => true);
-    const storedVersions = await this.days.findStoredVersions(queuedEntries);
-    const supersededIds = [];
-    const unwrittenEntries = [];
-    for (const entry of queuedEntries) {
-      const stored = storedVersions.get(entry.id);
-      if (stored?.syncState === 'synced' && isSupersededBy(entry, stored)) {
-        supersededIds.push(entry.id);
-      } else if (stored?.updatedAt !== entry.updatedAt || stored.syncState !== entry.syncState) {
-        unwrittenEntries.push(entry);
-      }
-    }
-    await this.days.commitWrites(await this.days.prepareWrites(unwrittenEntries, storedVersions));
-    await this.queue.removeValues(supersededIds);
-    this.needsReplay = false;
   }
 }

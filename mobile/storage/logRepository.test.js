@@ -118,3 +118,80 @@ test('90 days of unsynced sensor readings fit the size limit of a key', async ()
 
   expect((await repository.listQueuedEntries('pending')).length).toBe(25_920);
 });
+
+describe('with a queued entry on an unreadable day', () => {
+  const NEXT_DAY = '2026-01-06';
+  const time = `${NEXT_DAY}T08:00:00.000Z`;
+
+  async function createDamagedClient() {
+    const { client } = await createClientWithEntry();
+    corruptDay(client);
+    client.restartApp();
+    return client;
+  }
+
+  test('the queue can be listed', async () => {
+    const { repository } = await createDamagedClient();
+
+    expect(await repository.listQueuedEntries('pending')).toHaveLength(1);
+  });
+
+  test.each(['meter', 'sensor'])('the next day takes a %s reading', async (readingKind) => {
+    const { repository } = await createDamagedClient();
+
+    await repository.addEntries([buildEntry({ time, readingKind })]);
+
+    expect(await repository.listEntries(NEXT_DAY, NEXT_DAY)).toHaveLength(1);
+  });
+
+  test('sync stores other days without advancing the cursor', async () => {
+    const { repository, syncLog } = await createDamagedClient();
+    await repository.addEntries([buildEntry({ time })]);
+
+    await expect(syncLog()).rejects.toMatchObject({ code: 'storage_unreadable' });
+
+    const [entry] = await repository.listEntries(NEXT_DAY, NEXT_DAY);
+    expect(entry.syncState).toBe('synced');
+    expect(await repository.readSyncPosition()).toMatchObject({ cursor: 0 });
+  });
+
+  test('removing the synced data repairs the day', async () => {
+    const client = await createDamagedClient();
+
+    await client.repository.removeSyncedData();
+
+    expect(await client.listEntries()).toHaveLength(1);
+  });
+});
+
+describe('importEntries', () => {
+  test('returns only the entries that were not stored', async () => {
+    const { client, entry } = await createClientWithEntry();
+    const newEntry = buildEntry();
+
+    const addedEntries = await client.repository.importEntries([entry, newEntry, newEntry]);
+
+    expect(addedEntries).toMatchObject([{ id: newEntry.id }]);
+  });
+
+  test.each(['meter', 'sensor'])('does not restore a deleted %s reading', async (readingKind) => {
+    const { client, entry } = await createClientWithEntry({ readingKind });
+    await client.repository.deleteEntries([entry]);
+
+    await client.repository.importEntries([entry]);
+
+    expect(await client.listEntries()).toEqual([]);
+  });
+
+  test('loses to a tombstone that has not been downloaded yet', async () => {
+    const { client, entry } = await createClientWithEntry({ readingKind: 'sensor' });
+    await client.repository.deleteEntries([entry]);
+    await client.syncLog();
+    const newClient = createTestClient({ server: client.server });
+
+    await newClient.repository.importEntries([entry]);
+    await newClient.syncLog();
+
+    expect(await newClient.listEntries()).toEqual([]);
+  });
+});

@@ -1,3 +1,7 @@
+import { splitIntoBatches } from './entryBatches';
+
+const SHARDS_PER_WRITE = 16;
+
 /** A stored map from UUID to value, split by the first two hex digits to keep each key small. */
 export class ShardedMap {
   constructor(storage, prefix) {
@@ -31,10 +35,26 @@ export class ShardedMap {
     return values.slice(0, maxCount);
   }
 
-  async writeValues(pairs) {
-    const shards = await this.readShards(pairs.map(([id]) => id));
-    for (const [id, value] of pairs) shards.get(this.getShardKey(id))[id] = value;
-    await this.storage.writeValues([...shards]);
+  /** Writes an iterable of `[id, value]`. The optional `onProgress` receives fractions up to 1. */
+  async writeValues(pairs, onProgress) {
+    const pairsByKey = new Map();
+    for (const pair of pairs) {
+      const key = this.getShardKey(pair[0]);
+      if (!pairsByKey.has(key)) pairsByKey.set(key, []);
+      pairsByKey.get(key).push(pair);
+    }
+    const keyBatches = splitIntoBatches([...pairsByKey.keys()], SHARDS_PER_WRITE);
+    for (const [batchIndex, keys] of keyBatches.entries()) {
+      const shards = await this.storage.readValues(keys);
+      await this.storage.writeValues(
+        keys.map((key, index) => {
+          const shard = shards[index] ?? {};
+          for (const [id, value] of pairsByKey.get(key)) shard[id] = value;
+          return [key, shard];
+        }),
+      );
+      onProgress?.((batchIndex + 1) / keyBatches.length);
+    }
   }
 
   async removeValues(ids) {

@@ -1,0 +1,114 @@
+import { splitIntoBatches, storeOnReadableDays } from './entryBatches';
+import { isSupersededBy, markPending } from './syncResolution';
+import { groupEntriesByDay } from '../domain/entries';
+
+const getIds = (entries) => entries.map(({ id }) => id);
+const getIdPairs = (entries) => entries.map((entry) => [entry.id, entry]);
+
+function buildVersions(entries, storedVersions, buildVersion) {
+  return entries
+    .map((entry) => buildVersion(entry, storedVersions.get(entry.id)))
+    .filter(Boolean)
+    .map(markPending);
+}
+
+/**
+ * Keeps a log's queue and days consistent. A local change is written to the queue and then to its
+ * day, so replaying the queue completes any change that was interrupted. The caller serialises calls.
+ */
+export class LogWriter {
+  constructor(days, queue) {
+    this.days = days;
+    this.queue = queue;
+  }
+
+  /** Queues and returns `buildVersion(entry, storedEntry)` for each entry; null skips the entry. */
+  async changeEntries(entries, buildVersion) {
+    const storedVersions = await this.days.findStoredVersions(entries);
+    const versions = buildVersions(entries, storedVersions, buildVersion);
+    await this.enqueueEntries(versions, storedVersions);
+    return versions;
+  }
+
+  /**
+   * changeEntries for any number of entries, none of which moves to another day. Every batch spans
+   * all of the queue's keys, so the queue is written once: once a batch would take quadratic time.
+   */
+  async changeEntriesInBulk(entries, buildVersion, onProgress = () => {}) {
+    const reportPhase = (phaseIndex, fraction) => onProgress((phaseIndex + fraction) / 3);
+    const batches = splitIntoBatches(entries);
+    const versionById = new Map();
+    for (const [index, batch] of batches.entries()) {
+      const storedVersions = await this.days.findStoredVersions(batch);
+      for (const version of buildVersions(batch, storedVersions, buildVersion)) {
+        if (!versionById.has(version.id)) versionById.set(version.id, version);
+      }
+      reportPhase(0, (index + 1) / batches.length);
+    }
+
+    await this.queue.writeValues(versionById, (fraction) => reportPhase(1, fraction));
+
+    const versions = [...versionById.values()];
+    const versionBatches = splitIntoBatches(versions);
+    for (const [index, batch] of versionBatches.entries()) {
+      await this.days.commitWrites(await this.days.prepareWrites(batch, new Map()));
+      reportPhase(2, (index + 1) / versionBatches.length);
+    }
+    return versions;
+  }
+
+  async enqueueEntries(entries, storedVersions) {
+    // Preparing reads the target days first, so an unreadable day leaves nothing in the queue.
+    const dayWrites = await this.days.prepareWrites(entries, storedVersions);
+    await this.queue.writeValues(getIdPairs(entries));
+    await this.days.commitWrites(dayWrites);
+  }
+
+  /** Returns the error of a day that is unreadable and was left out, or null. */
+  storeServerEntries(serverEntries) {
+    return storeOnReadableDays(serverEntries, async (batch) => {
+      const queuedEntries = await this.queue.readValues(getIds(batch));
+      const winningEntries = batch.filter(
+        (entry, index) => !queuedEntries[index] || isSupersededBy(queuedEntries[index], entry),
+      );
+      const storedVersions = await this.days.findStoredVersions(winningEntries);
+      await this.days.commitWrites(await this.days.prepareWrites(winningEntries, storedVersions));
+      const queuedIds = new Set(getIds(queuedEntries.filter(Boolean)));
+      await this.queue.removeValues(getIds(winningEntries).filter((id) => queuedIds.has(id)));
+    });
+  }
+
+  async storeFailures(failedEntries) {
+    const queuedEntries = await this.queue.readValues(getIds(failedEntries));
+    // An entry that was edited during its upload stays pending.
+    const uneditedEntries = failedEntries.filter(
+      (entry, index) => queuedEntries[index]?.updatedAt === entry.updatedAt,
+    );
+    await this.enqueueEntries(uneditedEntries, await this.days.findStoredVersions(uneditedEntries));
+  }
+
+  /** Returns whether every queued entry has reached its day. */
+  async replayQueue() {
+    const entriesByDay = groupEntriesByDay(await this.queue.findValues(() => true));
+    const dayError = await storeOnReadableDays([...entriesByDay.values()].flat(), (batch) =>
+      this.replayEntries(batch),
+    );
+    return dayError === null;
+  }
+
+  async replayEntries(queuedEntries) {
+    const storedVersions = await this.days.findStoredVersions(queuedEntries);
+    const supersededIds = [];
+    const unwrittenEntries = [];
+    for (const entry of queuedEntries) {
+      const stored = storedVersions.get(entry.id);
+      if (stored?.syncState === 'synced' && isSupersededBy(entry, stored)) {
+        supersededIds.push(entry.id);
+      } else if (stored?.updatedAt !== entry.updatedAt || stored.syncState !== entry.syncState) {
+        unwrittenEntries.push(entry);
+      }
+    }
+    await this.days.commitWrites(await this.days.prepareWrites(unwrittenEntries, storedVersions));
+    await this.queue.removeValues(supersededIds);
+  }
+}
