@@ -5,6 +5,7 @@ from dev.views import FakePhotoCarbsView, LatestSmsView, SessionView
 
 urlpatterns = [
     path("", include("config.urls")),
+    path("", include("dev.video_urls")),
     path("dev/sms", LatestSmsView.as_view()),
     path("dev/sessions", SessionView.as_view()),
     path("dev/photo-carbs/fixed", FakePhotoCarbsView.as_view()),
