@@ -108,6 +108,99 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /care-plans/{planId}:
+    put:
+      operationId: carePlansUpdate
+      description: Sets the interval and notes, and optionally moves the scheduled
+        follow-up.
+      parameters:
+      - in: path
+        name: planId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - care-plans
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CarePlanChangeRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CarePlan'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /care-plans/{planId}/check-ins:
+    post:
+      operationId: carePlansCheckInsCreate
+      description: Records an unscheduled contact. The next follow-up keeps its date.
+      parameters:
+      - in: path
+        name: planId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - care-plans
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CheckInRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FollowUp'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /care-plans/{planId}/end:
+    post:
+      operationId: carePlansEndCreate
+      description: Ends the plan, for the profile's owner or the plan's staff member.
+      parameters:
+      - in: path
+        name: planId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - care-plans
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /config:
     get:
       operationId: configRetrieve
@@ -180,6 +273,74 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/CustomFood'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /follow-ups/{followUpId}:
+    put:
+      operationId: followUpsUpdate
+      description: Replaces the follow-up's notes.
+      parameters:
+      - in: path
+        name: followUpId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - follow-ups
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FollowUpRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FollowUp'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /follow-ups/{followUpId}/complete:
+    post:
+      operationId: followUpsCompleteCreate
+      description: Marks the scheduled follow-up done, and schedules the next one.
+      parameters:
+      - in: path
+        name: followUpId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - follow-ups
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FollowUpRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FollowUp'
           description: ''
         4XX:
           description: The request was refused.
@@ -391,6 +552,102 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/LabelResult'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /patients:
+    get:
+      operationId: patientsList
+      description: Lists the caller's patients, with missed and due follow-ups first.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: search
+        required: false
+        in: query
+        description: A search term.
+        schema:
+          type: string
+      tags:
+      - patients
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPatientSummaryList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /patients/{patientId}:
+    get:
+      operationId: patientsRetrieve
+      parameters:
+      - in: path
+        name: patientId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - patients
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Patient'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /patients/{patientId}/care-plans:
+    post:
+      operationId: patientsCarePlansCreate
+      description: Starts the intensive month. The caller must be assigned to the
+        patient's consultation.
+      parameters:
+      - in: path
+        name: patientId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - patients
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewCarePlanRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CarePlan'
           description: ''
         4XX:
           description: The request was refused.
@@ -618,6 +875,36 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /profiles/{profileId}/care-plans:
+    get:
+      operationId: profilesCarePlansList
+      description: Lists the profile's plans for its members, newest first.
+      parameters:
+      - in: path
+        name: profileId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - profiles
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/CarePlan'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /profiles/{profileId}/caregivers/{userId}:
     put:
       operationId: profilesCaregiversUpdate
@@ -678,6 +965,50 @@ paths:
       responses:
         '204':
           description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /profiles/{profileId}/entries:
+    get:
+      operationId: profilesEntriesList
+      description: Lists the entries of a range of the patient's local days, by day
+        and then time.
+      parameters:
+      - in: query
+        name: first_day
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: last_day
+        schema:
+          type: string
+          format: date
+        description: Inclusive; at most 31 days in all.
+        required: true
+      - in: path
+        name: profileId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - profiles
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/ReadOnlyEntry'
+          description: ''
         4XX:
           description: The request was refused.
           content:
@@ -837,6 +1168,76 @@ components:
       required:
       - highG
       - lowG
+    CarePlan:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        phase:
+          enum:
+          - intensive
+          - followUp
+          - ended
+          type: string
+          readOnly: true
+        intensiveStart:
+          type: string
+          format: date
+          readOnly: true
+        intervalMonths:
+          type: integer
+          readOnly: true
+        nextFollowUp:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+          description: Provisional in the intensive phase, and null once the plan
+            has ended.
+        endDate:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+        notes:
+          type: string
+          readOnly: true
+        staff:
+          allOf:
+          - $ref: '#/components/schemas/PublicUser'
+          nullable: true
+        followUps:
+          type: array
+          items:
+            $ref: '#/components/schemas/FollowUp'
+          description: Newest first.
+      required:
+      - endDate
+      - followUps
+      - id
+      - intensiveStart
+      - intervalMonths
+      - nextFollowUp
+      - notes
+      - phase
+      - staff
+    CarePlanChangeRequest:
+      type: object
+      properties:
+        intervalMonths:
+          type: integer
+          maximum: 3
+          minimum: 1
+        notes:
+          type: string
+          maxLength: 2000
+        nextFollowUp:
+          type: string
+          format: date
+      required:
+      - intervalMonths
     Caregiver:
       type: object
       properties:
@@ -870,6 +1271,20 @@ components:
           type: string
       required:
       - role
+    CheckInRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Generated by the client.
+        notes:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - id
+      - notes
     ConfirmationRequest:
       type: object
       properties:
@@ -1090,6 +1505,47 @@ components:
       - foodId
       - grams
       - name
+    FollowUp:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        dueDate:
+          type: string
+          format: date
+          readOnly: true
+        doneAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        status:
+          enum:
+          - scheduled
+          - done
+          - missed
+          type: string
+          readOnly: true
+        notes:
+          type: string
+          maxLength: 2000
+      required:
+      - doneAt
+      - dueDate
+      - id
+      - notes
+      - status
+    FollowUpRequest:
+      type: object
+      properties:
+        notes:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - notes
     Food:
       type: object
       description: A food of the shared library. An unknown nutrient is omitted.
@@ -1715,6 +2171,36 @@ components:
       required:
       - image
       - profileId
+    NewCarePlanRequest:
+      type: object
+      properties:
+        intervalMonths:
+          type: integer
+          maximum: 3
+          minimum: 1
+        notes:
+          type: string
+          maxLength: 2000
+        id:
+          type: string
+          format: uuid
+          description: Generated by the client.
+      required:
+      - id
+      - intervalMonths
+    PaginatedPatientSummaryList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PatientSummary'
+        nextCursor:
+          type: string
+          nullable: true
     PatchedProfileRequest:
       type: object
       properties:
@@ -1781,6 +2267,136 @@ components:
           - en
           - zh-CN
           type: string
+    Patient:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        birthDate:
+          type: string
+          format: date
+        isLogShared:
+          type: boolean
+        lastReadingAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: Null unless the log is shared.
+        planPhase:
+          enum:
+          - intensive
+          - followUp
+          - ended
+          - null
+          type: string
+          nullable: true
+        nextFollowUp:
+          type: string
+          format: date
+          nullable: true
+        missedFollowUp:
+          type: string
+          format: date
+          nullable: true
+          description: The due date of a missed follow-up, until a later one is done.
+        diagnosisDate:
+          type: string
+          format: date
+        sex:
+          enum:
+          - female
+          - male
+          - other
+          type: string
+        unit:
+          enum:
+          - mmolL
+          - mgdL
+          type: string
+        targetLow:
+          type: number
+          format: double
+        targetHigh:
+          type: number
+          format: double
+        carePlan:
+          allOf:
+          - $ref: '#/components/schemas/CarePlan'
+          nullable: true
+          readOnly: true
+          description: The caller's own active plan.
+        hasColleaguePlan:
+          type: boolean
+          readOnly: true
+        clinicToday:
+          type: string
+          format: date
+          readOnly: true
+          description: The date that plans count from.
+      required:
+      - birthDate
+      - carePlan
+      - clinicToday
+      - diagnosisDate
+      - hasColleaguePlan
+      - id
+      - isLogShared
+      - lastReadingAt
+      - missedFollowUp
+      - name
+      - nextFollowUp
+      - planPhase
+      - sex
+      - targetHigh
+      - targetLow
+      - unit
+    PatientSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        birthDate:
+          type: string
+          format: date
+        isLogShared:
+          type: boolean
+        lastReadingAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: Null unless the log is shared.
+        planPhase:
+          enum:
+          - intensive
+          - followUp
+          - ended
+          - null
+          type: string
+          nullable: true
+        nextFollowUp:
+          type: string
+          format: date
+          nullable: true
+        missedFollowUp:
+          type: string
+          format: date
+          nullable: true
+          description: The due date of a missed follow-up, until a later one is done.
+      required:
+      - birthDate
+      - id
+      - isLogShared
+      - lastReadingAt
+      - missedFollowUp
+      - name
+      - nextFollowUp
+      - planPhase
     Phone:
       type: object
       properties:
@@ -2034,6 +2650,126 @@ components:
       - sex
       - targetHigh
       - targetLow
+    PublicUser:
+      type: object
+      description: What any member may know of a user. `staffKind` is null unless
+        the user is verified staff.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        displayName:
+          type: string
+          readOnly: true
+        staffKind:
+          enum:
+          - doctor
+          - nurse
+          - educator
+          - dietitian
+          - counsellor
+          - null
+          type: string
+          nullable: true
+          readOnly: true
+      required:
+      - displayName
+      - id
+      - staffKind
+    ReadOnlyEntry:
+      type: object
+      description: A field without a value is omitted.
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - glucose
+          - insulin
+          - carbs
+          - exercise
+          - note
+          - ketones
+          type: string
+        time:
+          type: string
+          format: date-time
+        utcOffsetMinutes:
+          type: integer
+          maximum: 840
+          minimum: -720
+        glucoseMmol:
+          type: number
+          format: double
+          maximum: 33.3333
+          minimum: 1.1
+        readingKind:
+          enum:
+          - meter
+          - sensor
+          - ''
+          type: string
+        deviceLimitExceeded:
+          enum:
+          - low
+          - high
+          - ''
+          type: string
+        insulinUnits:
+          type: number
+          format: double
+          maximum: 100
+          minimum: 0
+        insulinKind:
+          enum:
+          - rapid
+          - basal
+          - ''
+          type: string
+        carbsG:
+          type: number
+          format: double
+          maximum: 500
+          minimum: 0
+        mealItems:
+          type: array
+          items:
+            $ref: '#/components/schemas/MealItem'
+          maxItems: 50
+        exerciseMin:
+          type: integer
+          maximum: 1440
+          minimum: 1
+        ketonesMmol:
+          type: number
+          format: double
+          maximum: 10
+          minimum: 0
+        mealTag:
+          enum:
+          - fasting
+          - beforeMeal
+          - afterMeal
+          - bedtime
+          - night
+          - other
+          type: string
+        note:
+          type: string
+          maxLength: 2000
+        source:
+          enum:
+          - manual
+          - device
+          - photoAI
+          type: string
+      required:
+      - id
+      - time
+      - type
+      - utcOffsetMinutes
     RefreshTokenRequest:
       type: object
       properties:

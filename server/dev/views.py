@@ -1,5 +1,7 @@
 from dataclasses import asdict
+from datetime import timedelta
 from ipaddress import ip_address
+from uuid import UUID
 
 from rest_framework.permissions import BasePermission
 from rest_framework.request import Request
@@ -9,6 +11,9 @@ from rest_framework.views import APIView
 from accounts.models import User
 from accounts.serializers import PhoneSerializer, SessionSerializer
 from accounts.tokens import create_token_pair
+from care.dates import get_clinic_today
+from care.jobs import expire_overdue_follow_ups, start_follow_up_phases
+from care.models import CarePlan
 from core.requests import validate_body
 from dev.fake_recognizers import FixedItemsRecognizer
 from dev.fake_sms import find_latest_message
@@ -40,6 +45,16 @@ class SessionView(DevelopmentView):
         phone = validate_body(request, PhoneSerializer)["phone"]
         user, _ = User.objects.get_or_create(phone=phone, defaults=request.data.get("user"))
         return Response(SessionSerializer({"tokens": create_token_pair(user), "user": user}).data)
+
+
+class CarePlanJobsView(DevelopmentView):
+    def post(self, request: Request, plan_id: UUID) -> Response:
+        """Runs the care plan jobs `daysAhead` days from now. Other plans are not affected."""
+        plans = CarePlan.objects.filter(id=plan_id)
+        today = get_clinic_today() + timedelta(days=request.data["days_ahead"])
+        start_follow_up_phases(plans=plans, today=today)
+        expire_overdue_follow_ups(plans=plans, today=today)
+        return Response({"today": today})
 
 
 class FakePhotoCarbsView(PhotoCarbsView):

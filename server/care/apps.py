@@ -1,0 +1,8 @@
+from django.apps import AppConfig
+
+
+class CareConfig(AppConfig):
+    name = "care"
+
+    def ready(self) -> None:
+        from care import signals  # noqa: F401
