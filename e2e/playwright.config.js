@@ -52,7 +52,12 @@ export default defineConfig({
       cwd: '..',
       url: `${API_URL}/health`,
       timeout: 300_000,
-      env: { DATABASE_NAME_SUFFIX: '_e2e', DEMO_TIME_ZONE: TIME_ZONE, DEV_LOG_LEVEL: 'WARNING' },
+      env: {
+        DATABASE_NAME_SUFFIX: '_e2e',
+        DEMO_API_URL: API_URL,
+        DEMO_TIME_ZONE: TIME_ZONE,
+        DEV_LOG_LEVEL: 'WARNING',
+      },
     },
     {
       command: `npm --workspace isletta-mobile run preview -- --port ${PREVIEW_PORT}`,

@@ -21,22 +21,23 @@ function checkServerPackages() {
   process.exit(1);
 }
 
-function prepareDatabase() {
+function prepareDatabase(apiUrl) {
   const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
   const { status } = spawnSync(`${PYTHON} -m dev prepare_database`, {
     shell: true,
     stdio: 'inherit',
-    env: { DEMO_TIME_ZONE: timeZone, ...process.env },
+    env: { DEMO_API_URL: apiUrl, DEMO_TIME_ZONE: timeZone, ...process.env },
   });
   if (status !== 0) process.exit(1);
 }
 
-checkServerPackages();
-prepareDatabase();
-
 const phoneApiUrl =
   process.env.EXPO_PUBLIC_API_URL ??
   `http://${findLocalNetworkAddress() ?? 'localhost'}:${API_PORT}`;
+
+checkServerPackages();
+prepareDatabase(phoneApiUrl);
+
 console.log(`Browser preview: http://localhost:${PREVIEW_PORT}`);
 console.log(`Development build: http://${new URL(phoneApiUrl).hostname}:${BUNDLER_PORT}`);
 console.log(`API: ${phoneApiUrl}`);

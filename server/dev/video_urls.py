@@ -1,3 +1,6 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from dev.demo.video import VIDEO_ROUTE
+from dev.video_views import serve_demo_video
+
+urlpatterns = [path(VIDEO_ROUTE, serve_demo_video)]
