@@ -15,6 +15,19 @@ export const recognitionApi = baseApi.injectEndpoints({
         return { path: '/photo-carbs', method: 'POST', body, timeoutMs: RECOGNITION_TIMEOUT_MS };
       },
     }),
+    readLabel: builder.mutation({
+      /** @param {Schemas['LabelPhotoRequest']} fields */
+      query: ({ image }) => {
+        const body = new FormData();
+        body.append('image', image);
+        return {
+          path: '/nutrition-labels',
+          method: 'POST',
+          body,
+          timeoutMs: RECOGNITION_TIMEOUT_MS,
+        };
+      },
+    }),
     confirmPhotoEstimate: builder.mutation({
       /** @param {Schemas['ConfirmationRequest'] & { id: string }} confirmation */
       query: ({ id, items }) => ({

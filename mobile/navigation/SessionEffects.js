@@ -5,6 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { useReminderEffects } from '../screens/reminders/useReminderEffects';
 import { useServices } from '../store/dependencies';
 import { useFoodSync } from '../store/foods/useFoodSync';
+import { usePhotoConfirmationUpload } from '../store/photoConfirmations';
 import { updateCurrentUser } from '../store/sessionThunks';
 import { selectIsOnline } from '../store/syncSlice';
 import { startAutomaticSync } from '../store/syncThunks';
@@ -34,6 +35,7 @@ export function SessionEffects() {
   useAutomaticSync();
   useLanguageUpload();
   useFoodSync();
+  usePhotoConfirmationUpload();
   useReminderEffects();
   return null;
 }

@@ -19,7 +19,6 @@ class NutritionLabelView(APIView):
     @extend_schema(request=LabelPhotoSerializer, responses=LabelResultSerializer)
     def post(self, request: Request) -> Response:
         """Reads the carbohydrate figure from a photo of a nutrition label. Stores nothing."""
-        image = validate_body(request, LabelPhotoSerializer)["image"]
         with reserve_inference_slot():
-            result = read_label(image)
+            result = read_label(validate_body(request, LabelPhotoSerializer)["image"])
         return Response(LabelResultSerializer(result).data)

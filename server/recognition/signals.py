@@ -4,15 +4,12 @@ from django.db import transaction
 from django.db.models.signals import post_delete, post_save
 from django.dispatch import receiver
 
+from core.files import delete_image_file
 from profiles.models import PatientProfile
 from recognition.models import PhotoEstimate
 from recognition.retention import delete_opted_out_photos
 
-
-@receiver(post_delete, sender=PhotoEstimate)
-def delete_image_file(instance: PhotoEstimate, **kwargs: Any) -> None:
-    """Also runs for each row that is deleted with its profile or account."""
-    transaction.on_commit(lambda: instance.image.delete(save=False), robust=True)
+post_delete.connect(delete_image_file, sender=PhotoEstimate)
 
 
 @receiver(post_save, sender=PatientProfile)

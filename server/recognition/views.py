@@ -8,7 +8,6 @@ from djangorestframework_camel_case.parser import CamelCaseMultiPartParser
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from rest_framework.exceptions import NotFound
-from rest_framework.renderers import BaseRenderer
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.throttling import ScopedRateThrottle
@@ -63,12 +62,6 @@ class ConfirmationView(APIView):
 
 
 class MealImageView(APIView):
-    def perform_content_negotiation(
-        self, request: Request, force: bool = False
-    ) -> tuple[BaseRenderer, str]:
-        # An image loader's Accept header need not include the JSON of an error.
-        return super().perform_content_negotiation(request, force=True)
-
     @extend_schema(responses={(200, "image/jpeg"): OpenApiTypes.BINARY})
     def get(self, request: Request, id: UUID) -> HttpResponse:
         """Returns a meal photo to the profile's owner or an invited caregiver."""

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LabelReview } from './LabelReview';
-import { useLabelReading } from './useLabelReading';
+import { recognitionApi } from '../../api/recognitionApi';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
@@ -11,6 +11,7 @@ import { Text } from '../../components/Text';
 import { useProfile } from '../../store/profileHooks';
 import { PhotoHeader } from '../photo/PhotoHeader';
 import { RecognitionProgress, RecognitionUnavailable } from '../photo/RecognitionStates';
+import { useRecognition } from '../photo/useRecognition';
 
 function NoLabelFound({ onRetake }) {
   const { t } = useTranslation();
@@ -30,11 +31,14 @@ export function LabelReviewScreen({ navigation, route }) {
   const { profileId, photo } = route.params;
   const { t } = useTranslation();
   const profile = useProfile(profileId);
-  const { result, error, retryReading } = useLabelReading(photo);
+  const mutation = recognitionApi.useReadLabelMutation();
+  const { result, error, retryRecognition, openFoodSearch } = useRecognition(
+    mutation,
+    route.params,
+  );
   const [isManualEntry, setIsManualEntry] = useState(false);
 
   const returnToCamera = () => navigation.goBack();
-  const openFoodSearch = () => navigation.navigate('FoodSearch', { profileId });
 
   const header = <PhotoHeader photo={photo} profile={profile} />;
   if (result?.reading || isManualEntry) {
@@ -63,7 +67,11 @@ export function LabelReviewScreen({ navigation, route }) {
         {isLoading && <RecognitionProgress title={t('label.progress')} onCancel={returnToCamera} />}
         {result && <NoLabelFound onRetake={returnToCamera} />}
         {error && (
-          <RecognitionUnavailable error={error} onRetry={retryReading} onSearch={openFoodSearch} />
+          <RecognitionUnavailable
+            error={error}
+            onRetry={retryRecognition}
+            onSearch={openFoodSearch}
+          />
         )}
       </ScrollBody>
     </Screen>

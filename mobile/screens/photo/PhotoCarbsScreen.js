@@ -14,7 +14,6 @@ import { PermissionDeniedState } from '../../components/PermissionDeniedState';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { useServices } from '../../store/dependencies';
-import { usePhotoConfirmationUpload } from '../../store/photoConfirmations';
 import { useProfile } from '../../store/profileHooks';
 
 const CAPTURE_MODES = {
@@ -31,7 +30,6 @@ export function PhotoCarbsScreen({ navigation, route }) {
   const isFocused = useIsFocused();
   const [mode, setMode] = useState('meal');
   useCloseBehindAddEntry();
-  usePhotoConfirmationUpload();
 
   const [reviewImage, { isSubmitting, error }] = useSubmit(async (getImage) => {
     const { maxImageSide, routeName } = CAPTURE_MODES[mode];

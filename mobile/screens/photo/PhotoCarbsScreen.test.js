@@ -37,6 +37,14 @@ async function pressControl(name, role = 'button') {
   await act(async () => fireEvent.press(control));
 }
 
+const network = { addConnectivityListener: jest.fn(() => () => {}) };
+
+async function reconnectNetwork() {
+  const listeners = network.addConnectivityListener.mock.calls.flat();
+  await act(async () => listeners.forEach((listener) => listener(false)));
+  await act(async () => listeners.forEach((listener) => listener(true)));
+}
+
 function openPhotoCarbs() {
   return act(async () => navigationRef.navigate('PhotoCarbs', { profileId: PROFILES[1].id }));
 }
@@ -52,6 +60,7 @@ async function renderPhotoCarbs({ recognizeMeal = () => ESTIMATE, camera, ...ser
         resizeToJpeg: async (image, width) => ({ uri: 'file:///resized.jpg', width }),
         createFormPart: ({ uri }) => uri,
       },
+      network,
       ...services,
     },
   });
@@ -85,7 +94,7 @@ test('a confirmation made offline is uploaded later', async () => {
   await confirmMeal();
 
   server.isReachable = true;
-  await openPhotoCarbs();
+  await reconnectNetwork();
 
   await waitFor(() =>
     expect(server.listRequests(CONFIRMATION_ROUTE)).toMatchObject([
@@ -100,7 +109,7 @@ test('a refused confirmation is not repeated', async () => {
   await pressControl('Choose from library');
   await confirmMeal();
 
-  await openPhotoCarbs();
+  await reconnectNetwork();
 
   expect(server.listRequests(CONFIRMATION_ROUTE)).toHaveLength(1);
 });

@@ -4,6 +4,7 @@ import { MealReview } from './MealReview';
 import { PhotoHeader } from './PhotoHeader';
 import { NoFoodFound, RecognitionProgress, RecognitionUnavailable } from './RecognitionStates';
 import { useRecognition } from './useRecognition';
+import { recognitionApi } from '../../api/recognitionApi';
 import { Notice } from '../../components/Notice';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
@@ -17,10 +18,15 @@ export function PhotoReviewScreen({ navigation, route }) {
   const profile = useProfile(profileId);
   const libraryQuery = useFoodLibrary();
   const library = libraryQuery.currentData;
-  const { estimate, error, retryRecognition } = useRecognition({ profileId, photo });
+  const mutation = recognitionApi.useEstimatePhotoCarbsMutation();
+  const {
+    result: estimate,
+    error,
+    retryRecognition,
+    openFoodSearch,
+  } = useRecognition(mutation, route.params);
 
   const returnToCamera = () => navigation.goBack();
-  const openFoodSearch = () => navigation.navigate('FoodSearch', { profileId });
 
   function renderState() {
     if (error) {
