@@ -108,6 +108,78 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /blocked-members:
+    get:
+      operationId: blockedMembersList
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - blocked-members
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMemberBlockList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /blocked-members/{id}:
+    put:
+      operationId: blockedMembersUpdate
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - blocked-members
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: blockedMembersDestroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - blocked-members
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /care-plans/{planId}:
     put:
       operationId: carePlansUpdate
@@ -190,6 +262,30 @@ paths:
         required: true
       tags:
       - care-plans
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /comments/{id}:
+    delete:
+      operationId: commentsDestroy
+      description: Deletes a comment, for its author or an admin.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - comments
       security:
       - jwtAuth: []
       responses:
@@ -531,6 +627,81 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /moderation/posts:
+    get:
+      operationId: moderationPostsList
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - moderation
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedModerationPostList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /moderation/posts/{id}:
+    delete:
+      operationId: moderationPostsDestroy
+      description: Deletes any post, and notifies its author.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - moderation
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /moderation/posts/{id}/restore:
+    post:
+      operationId: moderationPostsRestoreCreate
+      description: Makes a post visible, dismisses its reports, and notifies its author.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - moderation
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /nutrition-labels:
     post:
       operationId: nutritionLabelsCreate
@@ -739,6 +910,347 @@ paths:
                 type: string
                 format: binary
           description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /post-images:
+    post:
+      operationId: postImagesCreate
+      description: Stores one image for the `imageIds` of a new post.
+      tags:
+      - post-images
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/PostImageRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PostImage'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /post-images/{id}:
+    get:
+      operationId: postImagesRetrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - post-images
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /post-images/{id}/thumbnail:
+    get:
+      operationId: postImagesThumbnailRetrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - post-images
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /posts:
+    get:
+      operationId: postsList
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: own
+        schema:
+          type: boolean
+      - in: query
+        name: role
+        schema:
+          type: string
+          enum:
+          - counsellor
+          - dietitian
+          - doctor
+          - educator
+          - experienced
+          - newlyDiagnosed
+          - nurse
+          - staff
+      - in: query
+        name: topic
+        schema:
+          type: string
+          enum:
+          - devices
+          - everyday
+          - exercise
+          - feelings
+          - food
+          - justDiagnosed
+          - school
+      tags:
+      - posts
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPostList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: postsCreate
+      description: Publishes a post, or sends it to review if it has a phone number
+        or a link.
+      tags:
+      - posts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PostRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Post'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /posts/{id}:
+    get:
+      operationId: postsRetrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Post'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: postsDestroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /posts/{id}/comments:
+    get:
+      operationId: postsCommentsList
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedCommentList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: postsCommentsCreate
+      description: Adds a comment, unless it has a phone number or a link.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CommentRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Comment'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /posts/{id}/like:
+    put:
+      operationId: postsLikeUpdate
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PostLikeRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /posts/{id}/reports:
+    post:
+      operationId: postsReportsCreate
+      description: Reports a post. Reports by three users hide it until an admin has
+        reviewed it.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - posts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PostReportRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           description: The request was refused.
           content:
@@ -1285,6 +1797,80 @@ components:
       required:
       - id
       - notes
+    Comment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Generated by the client, so that a retry is harmless.
+        author:
+          allOf:
+          - $ref: '#/components/schemas/CommunityMember'
+          readOnly: true
+        authorTag:
+          enum:
+          - newlyDiagnosed
+          - experienced
+          - none
+          - null
+          type: string
+          readOnly: true
+          nullable: true
+        text:
+          type: string
+          maxLength: 500
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - author
+      - authorTag
+      - createdAt
+      - id
+      - text
+    CommentRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Generated by the client, so that a retry is harmless.
+        text:
+          type: string
+          minLength: 1
+          maxLength: 500
+      required:
+      - id
+      - text
+    CommunityMember:
+      type: object
+      description: '`displayName` is empty if the member has changed it to a phone
+        number or a link.'
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        displayName:
+          type: string
+          readOnly: true
+        staffKind:
+          enum:
+          - doctor
+          - nurse
+          - educator
+          - dietitian
+          - counsellor
+          - null
+          type: string
+          nullable: true
+          readOnly: true
+      required:
+      - displayName
+      - id
+      - staffKind
     ConfirmationRequest:
       type: object
       properties:
@@ -2171,6 +2757,102 @@ components:
       required:
       - image
       - profileId
+    MemberBlock:
+      type: object
+      properties:
+        member:
+          $ref: '#/components/schemas/CommunityMember'
+      required:
+      - member
+    ModerationPost:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Generated by the client, so that a retry is harmless.
+        author:
+          allOf:
+          - $ref: '#/components/schemas/CommunityMember'
+          readOnly: true
+        authorTag:
+          enum:
+          - newlyDiagnosed
+          - experienced
+          - none
+          - null
+          type: string
+          readOnly: true
+          nullable: true
+        text:
+          type: string
+          default: ''
+          maxLength: 2000
+        topic:
+          enum:
+          - justDiagnosed
+          - food
+          - school
+          - exercise
+          - devices
+          - feelings
+          - everyday
+          type: string
+        images:
+          type: array
+          items:
+            $ref: '#/components/schemas/PostImage'
+          readOnly: true
+        status:
+          enum:
+          - visible
+          - reported
+          - hidden
+          type: string
+          readOnly: true
+        contactKind:
+          enum:
+          - phoneNumber
+          - link
+          type: string
+          readOnly: true
+        likeCount:
+          type: integer
+          readOnly: true
+        commentCount:
+          type: integer
+          readOnly: true
+        isLiked:
+          type: boolean
+          readOnly: true
+          description: By the requesting user.
+        isReported:
+          type: boolean
+          readOnly: true
+          description: By the requesting user.
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        reportCounts:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReportCount'
+          readOnly: true
+      required:
+      - author
+      - authorTag
+      - commentCount
+      - contactKind
+      - createdAt
+      - id
+      - images
+      - isLiked
+      - isReported
+      - likeCount
+      - reportCounts
+      - status
+      - topic
     NewCarePlanRequest:
       type: object
       properties:
@@ -2188,6 +2870,45 @@ components:
       required:
       - id
       - intervalMonths
+    PaginatedCommentList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Comment'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedMemberBlockList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/MemberBlock'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedModerationPostList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ModerationPost'
+        nextCursor:
+          type: string
+          nullable: true
     PaginatedPatientSummaryList:
       type: object
       required:
@@ -2198,6 +2919,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/PatientSummary'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedPostList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Post'
         nextCursor:
           type: string
           nullable: true
@@ -2505,6 +3239,166 @@ components:
       - grams
       - isApproximate
       - name
+    Post:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Generated by the client, so that a retry is harmless.
+        author:
+          allOf:
+          - $ref: '#/components/schemas/CommunityMember'
+          readOnly: true
+        authorTag:
+          enum:
+          - newlyDiagnosed
+          - experienced
+          - none
+          - null
+          type: string
+          readOnly: true
+          nullable: true
+        text:
+          type: string
+          default: ''
+          maxLength: 2000
+        topic:
+          enum:
+          - justDiagnosed
+          - food
+          - school
+          - exercise
+          - devices
+          - feelings
+          - everyday
+          type: string
+        images:
+          type: array
+          items:
+            $ref: '#/components/schemas/PostImage'
+          readOnly: true
+        status:
+          enum:
+          - visible
+          - reported
+          - hidden
+          type: string
+          readOnly: true
+        contactKind:
+          enum:
+          - phoneNumber
+          - link
+          type: string
+          readOnly: true
+        likeCount:
+          type: integer
+          readOnly: true
+        commentCount:
+          type: integer
+          readOnly: true
+        isLiked:
+          type: boolean
+          readOnly: true
+          description: By the requesting user.
+        isReported:
+          type: boolean
+          readOnly: true
+          description: By the requesting user.
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - author
+      - authorTag
+      - commentCount
+      - contactKind
+      - createdAt
+      - id
+      - images
+      - isLiked
+      - isReported
+      - likeCount
+      - status
+      - topic
+    PostImage:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        width:
+          type: integer
+          readOnly: true
+        height:
+          type: integer
+          readOnly: true
+      required:
+      - height
+      - id
+      - width
+    PostImageRequest:
+      type: object
+      properties:
+        image:
+          type: string
+          format: binary
+          writeOnly: true
+      required:
+      - image
+    PostLikeRequest:
+      type: object
+      properties:
+        isLiked:
+          type: boolean
+      required:
+      - isLiked
+    PostReportRequest:
+      type: object
+      properties:
+        reason:
+          enum:
+          - harmfulAdvice
+          - spam
+          - harassment
+          - privacy
+          - other
+          type: string
+      required:
+      - reason
+    PostRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Generated by the client, so that a retry is harmless.
+        text:
+          type: string
+          default: ''
+          maxLength: 2000
+        topic:
+          enum:
+          - justDiagnosed
+          - food
+          - school
+          - exercise
+          - devices
+          - feelings
+          - everyday
+          type: string
+        imageIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          writeOnly: true
+          maxItems: 9
+      required:
+      - id
+      - topic
     Profile:
       type: object
       properties:
@@ -2779,6 +3673,22 @@ components:
           maxLength: 1000
       required:
       - refresh
+    ReportCount:
+      type: object
+      properties:
+        reason:
+          enum:
+          - harmfulAdvice
+          - spam
+          - harassment
+          - privacy
+          - other
+          type: string
+        count:
+          type: integer
+      required:
+      - count
+      - reason
     Session:
       type: object
       properties:
