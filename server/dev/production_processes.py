@@ -14,6 +14,7 @@ from django.conf import settings
 from django.db import connection
 
 START_TIMEOUT_SECONDS = 120
+REDIS_URL = os.environ.get("REDIS_URL", "redis://127.0.0.1:6379/15")
 
 
 def build_production_environment() -> dict[str, str]:
@@ -25,7 +26,7 @@ def build_production_environment() -> dict[str, str]:
         "SECRET_KEY": settings.SECRET_KEY,
         "ALLOWED_HOSTS": "127.0.0.1",
         "DATABASE_URL": "postgres://{USER}:{PASSWORD}@{HOST}:{PORT}/{NAME}".format(**database),
-        "REDIS_URL": os.environ.get("REDIS_URL", "redis://127.0.0.1:6379/15"),
+        "REDIS_URL": REDIS_URL,
         "MEDIA_ROOT": str(settings.MEDIA_ROOT),
         # Nothing listens on the gateway's port, so a message is refused at once.
         "SMS_GATEWAY_URL": f"http://127.0.0.1:{find_free_port()}/sms",

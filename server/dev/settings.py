@@ -10,6 +10,7 @@ DATABASES["default"]["NAME"] += env.str("DATABASE_NAME_SUFFIX", default="")
 
 INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders", "dev"]
 ROOT_URLCONF = "dev.urls"
+ASGI_APPLICATION = "dev.asgi.application"
 
 # The browser preview is served from another port.
 MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]

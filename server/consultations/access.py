@@ -1,0 +1,27 @@
+"""The one place that decides who may read a consultation, over HTTP and WebSocket."""
+
+from django.db.models import QuerySet
+
+from accounts.models import User
+from consultations.models import Consultation
+from profiles.access import AccessLevel, get_accessible_profiles
+
+
+def get_owned_consultations(user: User) -> QuerySet[Consultation]:
+    return Consultation.objects.filter(profile__in=get_accessible_profiles(user, AccessLevel.OWNER))
+
+
+def get_assigned_consultations(user: User) -> QuerySet[Consultation]:
+    if not user.is_verified_staff:
+        return Consultation.objects.none()
+    return Consultation.objects.filter(staff_user=user, profile__owner_user__is_active=True)
+
+
+def get_accessible_consultations(user: User) -> QuerySet[Consultation]:
+    return get_owned_consultations(user) | get_assigned_consultations(user)
+
+
+def get_queued_consultations(staff_user: User) -> QuerySet[Consultation]:
+    """Returns what `staff_user` may accept. Only the subject and the wait time may be shown."""
+    waiting = Consultation.objects.filter(status=Consultation.Status.OPEN)
+    return waiting.exclude(profile__owner_user=staff_user)
