@@ -1,1 +1,6 @@
-export const webSocket = {};
+export const webSocket = {
+  /** React Native's WebSocket takes the handshake's headers in a third argument. */
+  openSocket(url, accessToken) {
+    return new WebSocket(url, null, { headers: { Authorization: `Bearer ${accessToken}` } });
+  },
+};
