@@ -318,6 +318,406 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /consultations:
+    get:
+      operationId: consultationsList
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - consultations
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedConsultationList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: consultationsCreate
+      description: Opens a consultation about a profile that the user owns.
+      tags:
+      - consultations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewConsultationRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Consultation'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /consultations/{consultationId}:
+    get:
+      operationId: consultationsRetrieve
+      parameters:
+      - in: path
+        name: consultationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - consultations
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Consultation'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /consultations/{consultationId}/accept:
+    post:
+      operationId: consultationsAcceptCreate
+      parameters:
+      - in: path
+        name: consultationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - consultations
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Consultation'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /consultations/{consultationId}/attachment:
+    get:
+      operationId: consultationsAttachmentRetrieve
+      parameters:
+      - in: path
+        name: consultationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - consultations
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GlucoseAttachment'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /consultations/{consultationId}/close:
+    post:
+      operationId: consultationsCloseCreate
+      parameters:
+      - in: path
+        name: consultationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - consultations
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Consultation'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /consultations/{consultationId}/messages:
+    get:
+      operationId: consultationsMessagesRetrieve
+      description: Lists the messages after id `after`, oldest first.
+      parameters:
+      - in: query
+        name: after
+        schema:
+          type: integer
+          minimum: 0
+          default: 0
+        description: The last known message id.
+      - in: path
+        name: consultationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - consultations
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MessagePage'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: consultationsMessagesCreate
+      description: Stores and broadcasts a message, once for each `clientId`.
+      parameters:
+      - in: path
+        name: consultationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - consultations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MessageRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Message'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /consultations/{consultationId}/rating:
+    put:
+      operationId: consultationsRatingUpdate
+      description: Sets the owner's rating of a closed consultation.
+      parameters:
+      - in: path
+        name: consultationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - consultations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ConsultationRatingRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Consultation'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /consultations/{consultationId}/read-position:
+    put:
+      operationId: consultationsReadPositionUpdate
+      parameters:
+      - in: path
+        name: consultationId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - consultations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReadPositionRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /consultations/assigned:
+    get:
+      operationId: consultationsAssignedList
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: status
+        schema:
+          type: string
+          enum:
+          - assigned
+          - closed
+          - open
+      tags:
+      - consultations
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedConsultationList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /consultations/duty-status:
+    get:
+      operationId: consultationsDutyStatusRetrieve
+      description: Returns the staff member's on-duty switch and workload.
+      tags:
+      - consultations
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DutyStatus'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: consultationsDutyStatusUpdate
+      tags:
+      - consultations
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DutyStatusRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DutyStatus'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /consultations/queue:
+    get:
+      operationId: consultationsQueueList
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - consultations
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedQueuedConsultationList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /custom-foods:
     get:
       operationId: customFoodsRetrieve
@@ -1670,6 +2070,50 @@ components:
       - clinicPhone
       - emergencyPhone
       - helplinePhone
+    AttachedReading:
+      type: object
+      description: A field without a value is omitted.
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - glucose
+          - insulin
+          - carbs
+          - exercise
+          - note
+          - ketones
+          type: string
+        time:
+          type: string
+          format: date-time
+        utcOffsetMinutes:
+          type: integer
+          maximum: 840
+          minimum: -720
+        glucoseMmol:
+          type: number
+          format: double
+        readingKind:
+          enum:
+          - meter
+          - sensor
+          - ''
+          type: string
+        deviceLimitExceeded:
+          enum:
+          - low
+          - high
+          - ''
+          type: string
+      required:
+      - glucoseMmol
+      - id
+      - time
+      - type
+      - utcOffsetMinutes
     CarbsRange:
       type: object
       properties:
@@ -1882,6 +2326,104 @@ components:
           minItems: 1
       required:
       - items
+    Consultation:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        patient:
+          $ref: '#/components/schemas/ConsultationPatient'
+        staffUser:
+          allOf:
+          - $ref: '#/components/schemas/PublicUser'
+          nullable: true
+        status:
+          enum:
+          - open
+          - assigned
+          - closed
+          type: string
+        subject:
+          type: string
+          maxLength: 80
+        channelId:
+          type: string
+          description: The name of the Channels group that the chat's sockets join.
+          readOnly: true
+        rating:
+          type: integer
+          maximum: 32767
+          minimum: 0
+          nullable: true
+        unreadCount:
+          type: integer
+          readOnly: true
+        openedAt:
+          type: string
+          format: date-time
+        lastActivityAt:
+          type: string
+          format: date-time
+        escalatedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - channelId
+      - patient
+      - staffUser
+      - subject
+      - unreadCount
+    ConsultationPatient:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Generated by the client.
+        name:
+          type: string
+          maxLength: 40
+        birthDate:
+          type: string
+          format: date
+        diagnosisDate:
+          type: string
+          format: date
+        unit:
+          enum:
+          - mmolL
+          - mgdL
+          type: string
+        targetLow:
+          type: number
+          format: double
+          maximum: 8
+          minimum: 3.2778
+        targetHigh:
+          type: number
+          format: double
+          maximum: 15
+          minimum: 6
+        shareLogWithCareTeam:
+          type: boolean
+      required:
+      - birthDate
+      - diagnosisDate
+      - id
+      - name
+      - targetHigh
+      - targetLow
+    ConsultationRatingRequest:
+      type: object
+      properties:
+        rating:
+          type: integer
+          maximum: 5
+          minimum: 1
+      required:
+      - rating
     CreatedInvitation:
       type: object
       properties:
@@ -2013,6 +2555,33 @@ components:
       - id
       - name
       - updatedAt
+    DutyStatus:
+      type: object
+      properties:
+        isOnDuty:
+          type: boolean
+        waitingCount:
+          type: integer
+          readOnly: true
+        assignedCount:
+          type: integer
+          readOnly: true
+        unreadCount:
+          type: integer
+          readOnly: true
+          description: Assigned consultations with an unread message.
+      required:
+      - assignedCount
+      - isOnDuty
+      - unreadCount
+      - waitingCount
+    DutyStatusRequest:
+      type: object
+      properties:
+        isOnDuty:
+          type: boolean
+      required:
+      - isOnDuty
     EntryAuthor:
       type: object
       properties:
@@ -2348,6 +2917,19 @@ components:
       - name
       - portions
       - state
+    GlucoseAttachment:
+      type: object
+      properties:
+        dayCount:
+          type: integer
+          description: 0 if nothing is attached.
+        readings:
+          type: array
+          items:
+            $ref: '#/components/schemas/AttachedReading'
+      required:
+      - dayCount
+      - readings
     Health:
       type: object
       properties:
@@ -2764,6 +3346,59 @@ components:
           $ref: '#/components/schemas/CommunityMember'
       required:
       - member
+    Message:
+      type: object
+      properties:
+        id:
+          type: integer
+          readOnly: true
+          description: Counts from 1 without gaps.
+        clientId:
+          type: string
+          format: uuid
+        sender:
+          allOf:
+          - $ref: '#/components/schemas/PublicUser'
+          readOnly: true
+          nullable: true
+        text:
+          type: string
+          maxLength: 2000
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - clientId
+      - createdAt
+      - id
+      - sender
+      - text
+    MessagePage:
+      type: object
+      properties:
+        messages:
+          type: array
+          items:
+            $ref: '#/components/schemas/Message'
+        hasMore:
+          type: boolean
+      required:
+      - hasMore
+      - messages
+    MessageRequest:
+      type: object
+      properties:
+        clientId:
+          type: string
+          format: uuid
+        text:
+          type: string
+          minLength: 1
+          maxLength: 2000
+      required:
+      - clientId
+      - text
     ModerationPost:
       type: object
       properties:
@@ -2870,6 +3505,35 @@ components:
       required:
       - id
       - intervalMonths
+    NewConsultationRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Generated by the client.
+        profileId:
+          type: string
+          format: uuid
+        subject:
+          type: string
+          minLength: 1
+          maxLength: 80
+        text:
+          type: string
+          minLength: 1
+          maxLength: 2000
+        attachedDayCount:
+          type: integer
+          maximum: 14
+          minimum: 0
+          description: 0 attaches no readings.
+      required:
+      - attachedDayCount
+      - id
+      - profileId
+      - subject
+      - text
     PaginatedCommentList:
       type: object
       required:
@@ -2880,6 +3544,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Comment'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedConsultationList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Consultation'
         nextCursor:
           type: string
           nullable: true
@@ -2932,6 +3609,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Post'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedQueuedConsultationList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/QueuedConsultation'
         nextCursor:
           type: string
           nullable: true
@@ -3571,6 +4261,24 @@ components:
       - displayName
       - id
       - staffKind
+    QueuedConsultation:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        subject:
+          type: string
+          maxLength: 80
+        openedAt:
+          type: string
+          format: date-time
+        escalatedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - subject
     ReadOnlyEntry:
       type: object
       description: A field without a value is omitted.
@@ -3664,6 +4372,15 @@ components:
       - time
       - type
       - utcOffsetMinutes
+    ReadPositionRequest:
+      type: object
+      properties:
+        messageId:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+      required:
+      - messageId
     RefreshTokenRequest:
       type: object
       properties:
