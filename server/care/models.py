@@ -22,7 +22,7 @@ class CarePlan(models.Model):
     intensive_start = models.DateField()
     interval_months = models.PositiveSmallIntegerField()
     next_follow_up = models.DateField(
-        null=True, help_text="Provisional in the intensive phase, and null once the plan has ended."
+        null=True, help_text="Provisional while intensive; null once ended."
     )
     end_date = models.DateField(null=True)
     notes = models.TextField(blank=True)
@@ -45,7 +45,9 @@ class FollowUp(models.Model):
         MISSED = "missed"
 
     id = models.UUIDField(primary_key=True, default=uuid.uuid4)
-    care_plan = models.ForeignKey(CarePlan, on_delete=models.CASCADE, related_name="follow_ups")
+    care_plan = models.ForeignKey(
+        CarePlan, on_delete=models.CASCADE, related_name="follow_ups", db_index=False
+    )
     due_date = models.DateField()
     done_at = models.DateTimeField(null=True)
     notes = models.TextField(blank=True)
@@ -54,6 +56,7 @@ class FollowUp(models.Model):
 
     class Meta:
         ordering = ["-created_at"]
+        indexes = [models.Index(fields=["care_plan", "-created_at"])]
         constraints = [
             models.UniqueConstraint(
                 name="unique_scheduled_follow_up",

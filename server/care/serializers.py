@@ -86,7 +86,6 @@ class PatientSummarySerializer(serializers.Serializer):
 
 class PatientSerializer(PatientSummarySerializer):
     diagnosis_date = serializers.DateField()
-    sex = serializers.ChoiceField(PatientProfile.Sex.choices)
     unit = serializers.ChoiceField(PatientProfile.Unit.choices)
     target_low = serializers.FloatField()
     target_high = serializers.FloatField()

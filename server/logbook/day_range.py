@@ -3,8 +3,17 @@
 from datetime import UTC, date, datetime, time, timedelta
 from typing import Any
 
-from django.db.models import DateTimeField, ExpressionWrapper, F, QuerySet
-from django.db.models.functions import TruncDate
+from django.db.models import (
+    DateTimeField,
+    ExpressionWrapper,
+    F,
+    FloatField,
+    Func,
+    QuerySet,
+    TextField,
+    Value,
+)
+from django.db.models.functions import Cast, TruncDate
 from djangorestframework_camel_case.util import camelize
 from rest_framework import serializers
 
@@ -16,6 +25,16 @@ MAX_DAY_COUNT = 31
 EARLIEST_DAY = EARLIEST_ENTRY_TIME.date() - timedelta(days=1)
 LATEST_DAY = date.max - timedelta(days=2)
 SYNC_ONLY_FIELDS = ["author_id", "device_id", "updated_at", "deleted"]
+# Django's database connection is in UTC.
+ISO_INSTANT_PATTERN = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'
+FORMATTED_COLUMNS = {
+    "id": Cast("id", TextField()),
+    "time": Func("time", Value(ISO_INSTANT_PATTERN), function="to_char", output_field=TextField()),
+    "glucose_mmol": Cast("glucose_mmol", FloatField()),
+    "insulin_units": Cast("insulin_units", FloatField()),
+    "carbs_g": Cast("carbs_g", FloatField()),
+    "ketones_mmol": Cast("ketones_mmol", FloatField()),
+}
 
 
 class DayRangeSerializer(serializers.Serializer):
@@ -58,18 +77,14 @@ def get_entries_by_local_day(
 
 
 def serialize_entries(entries: QuerySet[LogEntry]) -> list[dict[str, Any]]:
-    """Returns ReadOnlyEntrySerializer's output with camelCase keys.
+    """Returns ReadOnlyEntrySerializer's format, with camelCase keys.
 
-    A month has 9,000 sensor readings, so this builds no model instances and converts each key once.
+    A month has 9,000 sensor readings, so PostgreSQL formats the values and no model is built.
     """
-    fields = ReadOnlyEntrySerializer().fields
-    converters = camelize({name: field.to_representation for name, field in fields.items()})
-    converters["mealItems"] = camelize
-    return [
-        {
-            key: convert(value)
-            for (key, convert), value in zip(converters.items(), row, strict=True)
-            if value is not None and value != ""
-        }
-        for row in entries.values_list(*fields)
+    field_names = ReadOnlyEntrySerializer.Meta.fields
+    columns = camelize({name: FORMATTED_COLUMNS.get(name, name) for name in field_names})
+    rows = [
+        {key: value for key, value in zip(columns, values, strict=True) if value not in (None, "")}
+        for values in entries.values_list(*columns.values())
     ]
+    return [camelize(row) if "mealItems" in row else row for row in rows]

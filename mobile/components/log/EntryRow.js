@@ -36,7 +36,8 @@ export function EntryRow({ entry, profile, onPress }) {
   const { icon, tone } = ENTRY_TYPE_APPEARANCE[entry.type];
   const band = isReading(entry) ? classifyForDisplay(entry.glucoseMmol, profile) : undefined;
   const quantity = formatEntryQuantity(t, entry, profile.unit);
-  const authorName = !isSensorReading(entry) && findAuthorName(profile, entry);
+  // The care team receives neither an entry's author nor the profile's members.
+  const authorName = entry.authorId && !isSensorReading(entry) && findAuthorName(profile, entry);
   const subtitle = joinDetails([
     formatEntryTime(entry),
     entry.mealTag !== 'other' && t(`common.mealTags.${entry.mealTag}`),

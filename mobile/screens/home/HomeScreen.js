@@ -7,7 +7,9 @@ import { HomeHeader } from './HomeHeader';
 import { KeyFigureCards } from './KeyFigureCards';
 import { LastInsulinRow } from './LastInsulinRow';
 import { LatestReadingCard } from './LatestReadingCard';
+import { NextFollowUpRow } from './NextFollowUpRow';
 import { QuickActions } from './QuickActions';
+import { ServiceCards } from './ServiceCards';
 import { SyncStateLine } from './SyncStateLine';
 import { useHomeSummary } from './useHomeSummary';
 import { FloatingButton } from '../../components/FloatingButton';
@@ -21,6 +23,7 @@ import { useNow } from '../../components/useNow';
 import { canEditLog } from '../../domain/profiles';
 import { selectActiveProfile } from '../../store/sessionSlice';
 import { syncAccount } from '../../store/syncThunks';
+import { useCarePlans } from '../../store/useCarePlans';
 
 function ProfileHome({ profile }) {
   const { t } = useTranslation();
@@ -29,6 +32,11 @@ function ProfileHome({ profile }) {
   const now = useNow();
   const summaryQuery = useHomeSummary(profile);
   const summary = summaryQuery.currentData;
+  const { currentData: plans, refetch: refetchPlans } = useCarePlans(profile.id);
+
+  function refreshHome() {
+    return Promise.all([dispatch(syncAccount()), refetchPlans()]);
+  }
 
   const addReading = canEditLog(profile)
     ? () => navigation.navigate('AddEntry', { profileId: profile.id, type: 'glucose' })
@@ -41,7 +49,7 @@ function ProfileHome({ profile }) {
         addReading && <FloatingButton label={t('entry.title')} onPress={addReading} />
       }
     >
-      <ScrollBody onRefresh={() => dispatch(syncAccount())}>
+      <ScrollBody onRefresh={refreshHome}>
         <SyncNotice profileId={profile.id} />
         <QueryState query={summaryQuery} skeleton={<ChartSkeleton />}>
           {({ latestReading, recentEntries }) =>
@@ -61,11 +69,15 @@ function ProfileHome({ profile }) {
         {summary?.latestReading && (
           <KeyFigureCards todayStatistics={summary.todayStatistics} hba1c={summary.hba1c} />
         )}
-        {summary?.lastInsulin && (
+        {(summary?.lastInsulin || plans) && (
           <ListCard>
-            <LastInsulinRow dose={summary.lastInsulin} profile={profile} now={now} />
+            {summary?.lastInsulin && (
+              <LastInsulinRow dose={summary.lastInsulin} profile={profile} now={now} />
+            )}
+            {plans && <NextFollowUpRow plans={plans} profileId={profile.id} now={now} />}
           </ListCard>
         )}
+        <ServiceCards />
         <SyncStateLine profileId={profile.id} />
       </ScrollBody>
     </Screen>

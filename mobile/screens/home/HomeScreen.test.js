@@ -40,3 +40,15 @@ test('a partly downloaded log shows no latest reading', async () => {
   await screen.findByText(/^Downloading this log/);
   expect(screen.queryByText(/Latest reading|Add your first reading/)).toBeNull();
 });
+
+test.each([
+  ['patient', 1],
+  ['staff', 0],
+  ['admin', 0],
+])('role %s has %i Shop entries', async (role, expectedCount) => {
+  await renderApp({ user: { ...TEST_USER, role } });
+
+  await screen.findByRole('button', { name: /Ask the care team/ });
+
+  expect(screen.queryAllByRole('button', { name: /^Shop/ })).toHaveLength(expectedCount);
+});
