@@ -2150,8 +2150,7 @@ components:
           format: date
           readOnly: true
           nullable: true
-          description: Provisional in the intensive phase, and null once the plan
-            has ended.
+          description: Provisional while intensive; null once ended.
         endDate:
           type: string
           format: date
@@ -3729,12 +3728,6 @@ components:
         diagnosisDate:
           type: string
           format: date
-        sex:
-          enum:
-          - female
-          - male
-          - other
-          type: string
         unit:
           enum:
           - mmolL
@@ -3773,7 +3766,6 @@ components:
       - name
       - nextFollowUp
       - planPhase
-      - sex
       - targetHigh
       - targetLow
       - unit
