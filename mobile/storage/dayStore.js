@@ -40,7 +40,7 @@ export class DayStore {
     for (const day of adjacentDays) {
       if (!ownDays.has(day)) entryLists.push(await this.readAdjacentDay(day));
     }
-    return new Map(entryLists.flat().map((entry) => [entry.id, entry]));
+    return new Map([].concat(...entryLists).map((entry) => [entry.id, entry]));
   }
 
   /** An unreadable day counts as empty here, so that it does not block writes to its neighbours. */

@@ -7,7 +7,7 @@ import { ShardedMap } from './shardedMap';
 import { collectRejectedEntries, collectServerVersions, markFailed } from './syncResolution';
 import { compareEntryTimes, isSensorReading } from '../domain/entries';
 import { AppError } from '../domain/errors';
-import { addDays, listDays } from '../domain/time';
+import { addDays, getEntryClockMs, listDays } from '../domain/time';
 
 const INITIAL_SYNC_POSITION = { cursor: 0, lastSyncedAt: null };
 // Any edit or delete is newer, including one that this phone has not downloaded yet.
@@ -99,6 +99,16 @@ export class LogRepository {
   deleteImportedEntries(entries, onProgress) {
     const buildVersion = (_, stored) =>
       stored?.updatedAt === IMPORTED_UPDATED_AT ? this.buildDeletionVersion(stored, true) : null;
+    return this.changeEntriesInBulk(entries, buildVersion, onProgress);
+  }
+
+  /** restoreEntries that also takes the time zone of `entries`, which corrects an earlier import. */
+  restoreImportedEntries(entries, onProgress) {
+    const buildVersion = (entry, stored) => {
+      const version = this.buildDeletionVersion(stored, false);
+      if (!version || getEntryClockMs(entry) !== getEntryClockMs(stored)) return version;
+      return { ...version, time: entry.time, utcOffsetMinutes: entry.utcOffsetMinutes };
+    };
     return this.changeEntriesInBulk(entries, buildVersion, onProgress);
   }
 

@@ -1,6 +1,6 @@
-import { splitIntoBatches, storeOnReadableDays } from './entryBatches';
+import { storeOnReadableDays } from './readableDays';
 import { isSupersededBy, markPending } from './syncResolution';
-import { groupEntriesByDay } from '../domain/entries';
+import { splitByDays } from '../domain/batches';
 
 const getIds = (entries) => entries.map(({ id }) => id);
 const getIdPairs = (entries) => entries.map((entry) => [entry.id, entry]);
@@ -36,7 +36,7 @@ export class LogWriter {
    */
   async changeEntriesInBulk(entries, buildVersion, onProgress = () => {}) {
     const reportPhase = (phaseIndex, fraction) => onProgress((phaseIndex + fraction) / 3);
-    const batches = splitIntoBatches(entries);
+    const batches = splitByDays(entries);
     const versionById = new Map();
     for (const [index, batch] of batches.entries()) {
       const storedVersions = await this.days.findStoredVersions(batch);
@@ -49,7 +49,7 @@ export class LogWriter {
     await this.queue.writeValues(versionById, (fraction) => reportPhase(1, fraction));
 
     const versions = [...versionById.values()];
-    const versionBatches = splitIntoBatches(versions);
+    const versionBatches = splitByDays(versions);
     for (const [index, batch] of versionBatches.entries()) {
       await this.days.commitWrites(await this.days.prepareWrites(batch, new Map()));
       reportPhase(2, (index + 1) / versionBatches.length);
@@ -89,10 +89,8 @@ export class LogWriter {
 
   /** Returns whether every queued entry has reached its day. */
   async replayQueue() {
-    const entriesByDay = groupEntriesByDay(await this.queue.findValues(() => true));
-    const dayError = await storeOnReadableDays([...entriesByDay.values()].flat(), (batch) =>
-      this.replayEntries(batch),
-    );
+    const queuedEntries = await this.queue.findValues(() => true);
+    const dayError = await storeOnReadableDays(queuedEntries, (batch) => this.replayEntries(batch));
     return dayError === null;
   }
 

@@ -1,4 +1,4 @@
-import { splitIntoBatches } from './entryBatches';
+import { splitIntoBatches } from '../domain/batches';
 
 const SHARDS_PER_WRITE = 16;
 

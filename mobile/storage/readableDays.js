@@ -1,13 +1,5 @@
+import { splitByDays } from '../domain/batches';
 import { groupEntriesByDay } from '../domain/entries';
-
-// About a week of sensor readings. The screen can update while a batch is read or written.
-const BATCH_SIZE = 2000;
-
-export function splitIntoBatches(items, batchSize = BATCH_SIZE) {
-  return Array.from({ length: Math.ceil(items.length / batchSize) }, (_, index) =>
-    items.slice(index * batchSize, (index + 1) * batchSize),
-  );
-}
 
 async function catchUnreadable(promise) {
   try {
@@ -25,7 +17,7 @@ async function catchUnreadable(promise) {
  */
 export async function storeOnReadableDays(entries, storeEntries) {
   let dayError = null;
-  for (const batch of splitIntoBatches(entries)) {
+  for (const batch of splitByDays(entries)) {
     if (!(await catchUnreadable(storeEntries(batch)))) continue;
     for (const dayEntries of groupEntriesByDay(batch).values()) {
       dayError = (await catchUnreadable(storeEntries(dayEntries))) ?? dayError;
