@@ -29,6 +29,7 @@ class User(AbstractBaseUser):
     staff_kind = models.CharField(max_length=10, choices=StaffKind, blank=True)
     verified = models.BooleanField(default=False)
     is_active = models.BooleanField(default=True)
+    deletion_requested_at = models.DateTimeField(null=True)
     created_at = models.DateTimeField(auto_now_add=True)
 
     objects = BaseUserManager["User"]()

@@ -1,3 +1,5 @@
+from typing import Any
+
 from rest_framework import serializers
 
 from accounts.models import User
@@ -9,6 +11,12 @@ class UserSerializer(serializers.ModelSerializer):
         model = User
         fields = ["id", "phone", "display_name", "language", "role", "staff_kind", "verified"]
         read_only_fields = ["phone", "role", "staff_kind", "verified"]
+
+    def update(self, instance: User, validated_data: dict[str, Any]) -> User:
+        # Saving the whole row could undo a concurrent revocation or deletion request.
+        User.objects.filter(id=instance.id).update(**validated_data)
+        instance.refresh_from_db()
+        return instance
 
 
 class PhoneSerializer(serializers.Serializer):

@@ -22,8 +22,11 @@ def rotate_token_pair(*, refresh: Any) -> dict[str, str]:
         token = RefreshToken(refresh)
     except TokenError as error:
         raise build_invalid_token_error() from error
-    user = User.objects.filter(id=token["user_id"], is_active=True).first()
+    user = find_undeleted_user(token)
     if user is None:
+        # The app erases the account's data from the phone when it receives this code.
+        raise ApiError("account_deleted", "The account is deleted", status.HTTP_401_UNAUTHORIZED)
+    if not user.is_active:
         raise build_invalid_token_error()
     # simplejwt returns get_or_create's tuple, but annotates it as the row alone.
     _, is_first_use = cast(tuple[Any, bool], token.blacklist())
@@ -35,7 +38,14 @@ def rotate_token_pair(*, refresh: Any) -> dict[str, str]:
 def revoke_refresh_token(*, refresh: Any) -> None:
     # An expired or already revoked token needs no revocation.
     with suppress(TokenError):
-        RefreshToken(refresh).blacklist()
+        token = RefreshToken(refresh)
+        # Blacklisting stores the token, which contains the user's id.
+        if find_undeleted_user(token):
+            token.blacklist()
+
+
+def find_undeleted_user(token: RefreshToken) -> User | None:
+    return User.objects.filter(id=token["user_id"], deletion_requested_at=None).first()
 
 
 def build_invalid_token_error() -> ApiError:

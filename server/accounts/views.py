@@ -1,10 +1,11 @@
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
-from rest_framework.generics import RetrieveUpdateAPIView
+from rest_framework.generics import RetrieveUpdateDestroyAPIView
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.throttling import ScopedRateThrottle
 
+from accounts.deletion import request_account_deletion
 from accounts.models import User
 from accounts.serializers import (
     PhoneSerializer,
@@ -60,9 +61,12 @@ class SignOutView(PublicView):
         return Response(status=status.HTTP_204_NO_CONTENT)
 
 
-class CurrentUserView(RetrieveUpdateAPIView):
+class CurrentUserView(RetrieveUpdateDestroyAPIView):
     serializer_class = UserSerializer
-    http_method_names = ["get", "patch"]
+    http_method_names = ["get", "patch", "delete"]
 
     def get_object(self) -> User:
         return get_user(self.request)
+
+    def perform_destroy(self, instance: User) -> None:
+        request_account_deletion(user=instance)

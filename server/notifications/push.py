@@ -11,6 +11,7 @@ GATEWAY_TIMEOUT_SECONDS = 8
 @dataclass(frozen=True)
 class PushMessage:
     user_id: str
+    phone: str
     text: str
     route_name: str
     route_params: dict[str, str]
@@ -34,6 +35,7 @@ class GatewayPushSender:
                 settings.PUSH_GATEWAY_URL,
                 json={
                     "userId": message.user_id,
+                    "phone": message.phone,
                     "text": message.text,
                     "data": {"routeName": message.route_name, "routeParams": message.route_params},
                 },

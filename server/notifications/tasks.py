@@ -18,6 +18,7 @@ def send_push_message(notification_id: str) -> None:
         return
     message = PushMessage(
         user_id=str(notification.user_id),
+        phone=notification.user.phone,
         text=PUSH_TEXTS[notification.user.language][notification.kind],
         route_name=notification.route_name,
         route_params=notification.route_params,

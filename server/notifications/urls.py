@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from rest_framework.routers import SimpleRouter
 
-urlpatterns: list[URLPattern] = []
+from notifications.views import NotificationViewSet
+
+router = SimpleRouter(trailing_slash=False)
+router.register("notifications", NotificationViewSet)
+
+urlpatterns = router.urls

@@ -46,6 +46,14 @@ def get_accessible_profile(user: User, level: AccessLevel, profile_id: UUID) -> 
     return profile
 
 
+def get_care_team(profile: PatientProfile) -> QuerySet[User]:
+    """Returns the staff who may read the profile's log while the owner shares it."""
+    grants = profile.grants.filter(role=Role.CARE_TEAM, revoked_at=None)
+    return User.objects.filter(
+        id__in=grants.values("user_id"), role=User.Role.STAFF, verified=True, is_active=True
+    )
+
+
 def build_grant_condition(user: User, roles: list[ProfileAccessGrant.Role]) -> Q:
     grants = ProfileAccessGrant.objects.filter(user=user, role__in=roles, revoked_at=None)
     return Q(id__in=grants.values("profile_id"))

@@ -1,15 +1,22 @@
 from uuid import UUID
 
-from django.db.models import QuerySet
+from django.db.models import Q, QuerySet
 from django.utils import timezone
 from rest_framework.exceptions import NotFound
 
+from accounts.models import User
 from profiles.access import CAREGIVER_ROLES
 from profiles.models import PatientProfile, ProfileAccessGrant
 
+IS_CURRENT_CAREGIVER = Q(role__in=CAREGIVER_ROLES, revoked_at=None, user__is_active=True)
+
 
 def get_caregiver_grants(profile: PatientProfile) -> QuerySet[ProfileAccessGrant]:
-    return profile.grants.filter(role__in=CAREGIVER_ROLES, revoked_at=None, user__is_active=True)
+    return profile.grants.filter(IS_CURRENT_CAREGIVER)
+
+
+def get_account_caregiver_grants(owner_user: User) -> QuerySet[ProfileAccessGrant]:
+    return ProfileAccessGrant.objects.filter(IS_CURRENT_CAREGIVER, profile__owner_user=owner_user)
 
 
 def change_caregiver_role(*, profile: PatientProfile, user_id: UUID, role: str) -> None:

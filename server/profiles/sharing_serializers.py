@@ -1,5 +1,6 @@
 from rest_framework import serializers
 
+from accounts.public_serializers import PublicUserSerializer
 from profiles.models import ProfileAccessGrant, ProfileInvitation
 
 
@@ -14,6 +15,11 @@ class CaregiverSerializer(CaregiverRoleSerializer):
 
     def get_phone(self, grant: ProfileAccessGrant) -> str | None:
         return grant.user.phone if self.context["is_owner"] else None
+
+
+class AccountCaregiverSerializer(CaregiverSerializer):
+    id = serializers.UUIDField(help_text="Of the grant.")
+    profile_name = serializers.CharField(source="profile.name")
 
 
 class InvitationSerializer(serializers.ModelSerializer):
@@ -34,3 +40,6 @@ class InvitationCodeSerializer(serializers.Serializer):
 class SharingSerializer(serializers.Serializer):
     caregivers = CaregiverSerializer(many=True)
     invitations = InvitationSerializer(many=True, help_text="Empty for everyone but the owner.")
+    care_team = PublicUserSerializer(
+        many=True, help_text="While the log is not shared, empty for everyone but the owner."
+    )

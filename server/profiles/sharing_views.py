@@ -8,8 +8,13 @@ from rest_framework.throttling import ScopedRateThrottle
 from rest_framework.views import APIView
 
 from core.requests import get_user, validate_body
-from profiles.access import AccessLevel, get_accessible_profile
-from profiles.caregivers import change_caregiver_role, get_caregiver_grants, revoke_caregiver
+from profiles.access import AccessLevel, get_accessible_profile, get_care_team
+from profiles.caregivers import (
+    change_caregiver_role,
+    get_account_caregiver_grants,
+    get_caregiver_grants,
+    revoke_caregiver,
+)
 from profiles.invitations import (
     create_invitation,
     get_open_invitations,
@@ -18,6 +23,7 @@ from profiles.invitations import (
 )
 from profiles.serializers import ProfileSerializer
 from profiles.sharing_serializers import (
+    AccountCaregiverSerializer,
     CaregiverRoleSerializer,
     CreatedInvitationSerializer,
     InvitationCodeSerializer,
@@ -28,14 +34,34 @@ from profiles.sharing_serializers import (
 class SharingView(APIView):
     @extend_schema(responses=SharingSerializer)
     def get(self, request: Request, profile_id: UUID) -> Response:
-        """Lists the profile's caregivers and open invitations."""
+        """Lists the profile's caregivers, care team and open invitations."""
         user = get_user(request)
         profile = get_accessible_profile(user, AccessLevel.MEMBER, profile_id)
         is_owner = profile.owner_user_id == user.id
         grants = get_caregiver_grants(profile).select_related("user").order_by("created_at")
         invitations = get_open_invitations(profile).order_by("expires_at")
-        sharing = {"caregivers": grants, "invitations": invitations if is_owner else []}
+        is_care_team_listed = is_owner or profile.share_log_with_care_team
+        sharing = {
+            "caregivers": grants,
+            "invitations": invitations if is_owner else [],
+            "care_team": get_care_team(profile).order_by("display_name")
+            if is_care_team_listed
+            else [],
+        }
         return Response(SharingSerializer(sharing, context={"is_owner": is_owner}).data)
+
+
+class AccountCaregiversView(APIView):
+    @extend_schema(responses=AccountCaregiverSerializer(many=True))
+    def get(self, request: Request) -> Response:
+        """Lists the caregivers of every profile that the user owns."""
+        grants = (
+            get_account_caregiver_grants(get_user(request))
+            .select_related("user", "profile")
+            .order_by("created_at")
+        )
+        serializer = AccountCaregiverSerializer(grants, many=True, context={"is_owner": True})
+        return Response(serializer.data)
 
 
 class CaregiverView(APIView):

@@ -2,6 +2,7 @@ from django.urls import include, path
 from rest_framework.routers import SimpleRouter
 
 from profiles.sharing_views import (
+    AccountCaregiversView,
     CaregiverView,
     InvitationCreationView,
     InvitationRedemptionView,
@@ -23,5 +24,6 @@ sharing_patterns = [
 urlpatterns = [
     *router.urls,
     path("profiles/<uuid:profile_id>/", include(sharing_patterns)),
+    path("me/caregivers", AccountCaregiversView.as_view()),
     path("invitations/redeem", InvitationRedemptionView.as_view()),
 ]

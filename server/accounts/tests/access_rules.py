@@ -21,4 +21,5 @@ ACCESS_RULES = {
     ),
     "GET /me": AccessRule(other_user=200),
     "PATCH /me": AccessRule(other_user=200),
+    "DELETE /me": AccessRule(other_user=204),
 }

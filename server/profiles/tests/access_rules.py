@@ -20,6 +20,7 @@ def create_invitation_request():
 CAREGIVER_RULE = AccessRule(other_user=404, create_request=create_caregiver_request)
 
 ACCESS_RULES = {
+    "GET /me/caregivers": AccessRule(other_user=200),
     "GET /profiles": AccessRule(other_user=200),
     "POST /profiles": AccessRule(
         other_user=409, create_request=lambda: {"body": build_profile_body(id=ProfileFactory().id)}
