@@ -22,7 +22,13 @@ export const accountsApi = baseApi.injectEndpoints({
       /** @param {Schemas['PatchedUserRequest']} body */
       query: (body) => ({ path: '/me', method: 'PATCH', body }),
     }),
+    deleteCurrentUser: builder.mutation({
+      query: () => ({ path: '/me', method: 'DELETE' }),
+    }),
+    listAccountCaregivers: builder.query({
+      query: () => ({ path: '/me/caregivers' }),
+    }),
   }),
 });
 
-export const { useRequestSignInCodeMutation } = accountsApi;
+export const { useListAccountCaregiversQuery, useRequestSignInCodeMutation } = accountsApi;

@@ -10,6 +10,8 @@ import { HomeScreen } from '../screens/home/HomeScreen';
 import { LearnScreen } from '../screens/learn/LearnScreen';
 import { LogScreen } from '../screens/log/LogScreen';
 import { MeScreen } from '../screens/me/MeScreen';
+import { formatBadgeCount, useUnreadCount } from '../screens/notifications/unreadCount';
+import { useMarkReadOnOpen } from '../screens/notifications/useMarkReadOnOpen';
 import { StaffScreen } from '../screens/staff/StaffScreen';
 import { selectActiveProfile, selectUser } from '../store/sessionSlice';
 
@@ -37,6 +39,8 @@ export function TabNavigator() {
   const insets = useSafeAreaInsets();
   const hasProfile = useSelector((state) => Boolean(selectActiveProfile(state)));
   const isPatient = useSelector((state) => selectUser(state)?.role === 'patient');
+  const unreadCount = useUnreadCount();
+  useMarkReadOnOpen();
 
   const getScreenOptions = ({ route }) => ({
     headerShown: false,
@@ -45,6 +49,7 @@ export function TabNavigator() {
     tabBarIcon: ({ focused }) => <TabIcon routeName={route.name} focused={focused} />,
     tabBarActiveTintColor: colors.primary,
     tabBarInactiveTintColor: colors.textMuted,
+    tabBarBadgeStyle: { backgroundColor: colors.danger, color: colors.onTone },
     tabBarAllowFontScaling: false,
     tabBarLabelPosition: 'below-icon',
     // The negative margin lets a long label use its item's padding on a narrow phone.
@@ -59,7 +64,11 @@ export function TabNavigator() {
       {!isPatient && <Tab.Screen name="Staff" component={StaffScreen} />}
       <Tab.Screen name="Community" component={CommunityScreen} />
       <Tab.Screen name="Learn" component={LearnScreen} />
-      <Tab.Screen name="Me" component={MeScreen} />
+      <Tab.Screen
+        name="Me"
+        component={MeScreen}
+        options={{ tabBarBadge: formatBadgeCount(unreadCount) }}
+      />
     </Tab.Navigator>
   );
 }

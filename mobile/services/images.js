@@ -1,4 +1,5 @@
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
@@ -48,4 +49,16 @@ export const images = {
 
   /** Returns the FormData value of a resized image. The phone's fetch refuses `{ uri }` parts. */
   createFormPart: ({ uri }) => new File(uri),
+
+  /** Removes downloaded images, and the photos and exports in the app's cache directory. */
+  async clearCaches() {
+    await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+    for (const entry of Paths.cache.list()) {
+      try {
+        entry.delete();
+      } catch {
+        // iOS keeps entries of its own here, which an app may not delete.
+      }
+    }
+  },
 };

@@ -1,10 +1,14 @@
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
 import { images } from './images';
 
-jest.mock('expo-file-system', () => ({ File: jest.fn() }));
+jest.mock('expo-file-system', () => ({ File: jest.fn(), Paths: { cache: { list: jest.fn() } } }));
+jest.mock('expo-image', () => ({
+  Image: { clearDiskCache: jest.fn(), clearMemoryCache: jest.fn() },
+}));
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
@@ -74,4 +78,26 @@ test('a file that cannot be decoded is reported as invalid_image', async () => {
 test('a form part is an expo-file-system File', () => {
   expect(images.createFormPart(IMAGE)).toBeInstanceOf(File);
   expect(File).toHaveBeenCalledWith(IMAGE.uri);
+});
+
+test.each(['clearDiskCache', 'clearMemoryCache'])('clearing the caches calls %s', async (name) => {
+  Paths.cache.list.mockReturnValue([]);
+
+  await images.clearCaches();
+
+  expect(Image[name]).toHaveBeenCalled();
+});
+
+test('a protected cache entry does not keep the others from being deleted', async () => {
+  const protectedEntry = {
+    delete() {
+      throw new Error('Operation not permitted');
+    },
+  };
+  const photoDirectory = { delete: jest.fn() };
+  Paths.cache.list.mockReturnValue([protectedEntry, photoDirectory]);
+
+  await images.clearCaches();
+
+  expect(photoDirectory.delete).toHaveBeenCalled();
 });

@@ -1,10 +1,10 @@
 import { callEndpoint } from './callEndpoint';
-import { preferencesChanged } from './preferencesSlice';
-import { selectUser, sessionChanged, sessionEnded } from './sessionSlice';
+import { preferencesChanged, updatePreferences } from './preferencesSlice';
+import { selectUser, selectUserId, sessionChanged, sessionEnded } from './sessionSlice';
 import { accountsApi } from '../api/accountsApi';
 import { baseApi } from '../api/baseApi';
 import { profilesApi } from '../api/profilesApi';
-import { getCachePrefix, PREFERENCES_KEY, SESSION_KEY } from '../storage/keys';
+import { getAccountPrefix, getCachePrefix, PREFERENCES_KEY, SESSION_KEY } from '../storage/keys';
 import { openDataLayer } from '../sync/dataLayer';
 
 export function loadStoredState() {
@@ -49,9 +49,16 @@ function fetchSession() {
   };
 }
 
+/** Also erases an account that was deleted on another phone. */
 export function refreshSession() {
-  return (dispatch) =>
-    dispatch(updateSession(({ user }) => (user ? dispatch(fetchSession()) : {})));
+  return async (dispatch) => {
+    try {
+      await dispatch(updateSession(({ user }) => (user ? dispatch(fetchSession()) : {})));
+    } catch (error) {
+      if (error.code !== 'account_deleted') throw error;
+      await dispatch(eraseLocalAccount());
+    }
+  };
 }
 
 export function updateCurrentUser(changes) {
@@ -70,6 +77,7 @@ export function signOut() {
     await sessionMutex.runExclusive(() =>
       syncEngine.runWithSyncCancelled(async () => {
         const { user, profiles } = getState().session;
+        if (!user) return;
         for (const profile of profiles) {
           await logRepositories.getRepository(user.id, profile.id).removeSyncedData();
         }
@@ -80,6 +88,29 @@ export function signOut() {
         dispatch(baseApi.util.resetApiState());
       }),
     );
+  };
+}
+
+/** Signs out, and removes what sign-out keeps: unsynced entries, documents and cached files. */
+function eraseLocalAccount() {
+  return async (dispatch, getState, { services, storage }) => {
+    const userId = selectUserId(getState());
+    await dispatch(signOut());
+    await storage.removeByPrefix(getAccountPrefix(userId));
+    await dispatch(updatePreferences({ activeProfileId: null }));
+    await services.images.clearCaches();
+  };
+}
+
+export function deleteAccount() {
+  return async (dispatch) => {
+    try {
+      await dispatch(callEndpoint(accountsApi.endpoints.deleteCurrentUser));
+    } catch (error) {
+      // The response to an earlier, successful request may have been lost.
+      if (error.code !== 'account_deleted') throw error;
+    }
+    await dispatch(eraseLocalAccount());
   };
 }
 

@@ -1,5 +1,5 @@
 import { createAppStore } from './createAppStore';
-import { loadStoredState, refreshSession, signOut } from './sessionThunks';
+import { deleteAccount, loadStoredState, refreshSession, signOut } from './sessionThunks';
 import { SESSION_KEY } from '../storage/keys';
 import { createDataLayer, runBackgroundSync } from '../sync/dataLayer';
 import { createTestServices } from '../test/createTestServices';
@@ -12,7 +12,7 @@ async function createSignedInStore() {
   const profile = buildProfile();
   const server = new InMemoryServer({ profiles: [profile] });
   server.storeEntry(profile.id, buildEntry({ note: 'synced note' }));
-  const services = createTestServices(server);
+  const services = createTestServices(server, { images: { clearCaches: jest.fn() } });
   const dataLayer = createDataLayer(services);
   await dataLayer.storage.writeValue(SESSION_KEY, { user: TEST_USER, profiles: [profile] });
   await dataLayer.syncEngine.runSync();
@@ -72,4 +72,28 @@ test('the background task uploads pending entries without the store', async () =
   await runBackgroundSync(createDataLayer(services));
 
   expect(server.listEntries(profile.id)).toHaveLength(2);
+});
+
+test.each([
+  ['a refresh', 'GET /me', refreshSession],
+  ['a repeated deletion', 'DELETE /me', deleteAccount],
+])('%s erases an account that the server has deleted', async (name, route, createThunk) => {
+  const { store, server, getRepository, getStoredText } = await createSignedInStore();
+  await getRepository(TEST_USER.id).addEntries([buildEntry({ note: 'pending note' })]);
+  server.refuseRoute(route, 401, 'user_inactive');
+  server.refuseRoute('POST /auth/refresh', 401, 'account_deleted');
+
+  await store.dispatch(createThunk());
+
+  expect(getStoredText()).not.toMatch(/note|Mia|Mum/);
+});
+
+test('an expired session erases nothing', async () => {
+  const { store, server, getStoredText } = await createSignedInStore();
+  server.refuseRoute('GET /me', 401, 'token_not_valid');
+  server.refuseRoute('POST /auth/refresh', 401, 'token_not_valid');
+
+  await expect(store.dispatch(refreshSession())).rejects.toMatchObject({ code: 'session_expired' });
+
+  expect(getStoredText()).toContain('synced note');
 });

@@ -41,4 +41,6 @@ export const images = {
   },
 
   createFormPart: ({ uri }) => blobsByUri.get(uri),
+
+  clearCaches: async () => blobsByUri.clear(),
 };

@@ -1,41 +1,42 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { EmptyState } from '../../components/EmptyState';
+import { AdminHomeView } from './admin/AdminHomeView';
+import { ApplicationStatusView } from './application/ApplicationStatusView';
+import { StaffShortcuts } from './StaffShortcuts';
 import { Header } from '../../components/Header';
-import { ListCard } from '../../components/ListCard';
-import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
-import { ScrollBody } from '../../components/ScrollBody';
-import { SectionHeader } from '../../components/SectionHeader';
+import { joinDetails } from '../../locales/formatters';
 import { selectUser } from '../../store/sessionSlice';
+import { StaffQueueView } from '../consultations/StaffQueueView';
+import { NotificationBell } from '../notifications/NotificationBell';
 
-export function StaffScreen({ navigation }) {
+export function StaffScreen() {
   const { t } = useTranslation();
-  const isAdmin = useSelector(selectUser)?.role === 'admin';
+  const { displayName, role, staffKind, verified } = useSelector(selectUser);
+  const isAdmin = role === 'admin';
+  const isVerifiedStaff = role === 'staff' && verified;
+  const subtitle = joinDetails([
+    displayName,
+    isAdmin && t('staff.admin.role'),
+    isVerifiedStaff && t(`common.staffKinds.${staffKind}`),
+  ]);
   return (
-    <Screen header={<Header leading="none" title={t('staff.title')} />}>
-      <ScrollBody>
-        <EmptyState
-          icon="medkit"
-          title={t('staff.empty.title')}
-          message={t('staff.empty.message')}
-        />
-        {isAdmin && (
-          <>
-            <SectionHeader title={t('staff.admin.title')} />
-            <ListCard>
-              <ListRow
-                icon="restaurant"
-                tone="carbs"
-                title={t('foods.admin.title')}
-                subtitle={t('staff.admin.foods')}
-                onPress={() => navigation.navigate('AdminFoods')}
-              />
-            </ListCard>
-          </>
-        )}
-      </ScrollBody>
+    <Screen
+      header={
+        <Header
+          leading="none"
+          title={t('staff.title')}
+          subtitle={subtitle}
+          actions={<NotificationBell />}
+        >
+          {isVerifiedStaff && <StaffShortcuts />}
+        </Header>
+      }
+    >
+      {isAdmin && <AdminHomeView />}
+      {isVerifiedStaff && <StaffQueueView />}
+      {!isAdmin && !isVerifiedStaff && <ApplicationStatusView />}
     </Screen>
   );
 }

@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+
+import { useGetSharingQuery } from '../../api/profilesApi';
+import { Avatar } from '../../components/Avatar';
+import { ListCard } from '../../components/ListCard';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { QueryState } from '../../components/QueryState';
+import { SectionHeader } from '../../components/SectionHeader';
+import { ListSkeleton } from '../../components/Skeleton';
+import { joinDetails } from '../../locales/formatters';
+import { InvitationList } from '../profiles/sharing/InvitationList';
+import { MemberList } from '../profiles/sharing/MemberList';
+
+function CareTeamList({ careTeam, isShared }) {
+  const { t } = useTranslation();
+  const access = isShared ? t('profiles.roles.viewer') : t('account.privacy.notShared');
+  return (
+    <ListCard>
+      {careTeam.map(({ id, displayName, staffKind }) => (
+        <ListRow
+          key={id}
+          leading={<Avatar name={displayName} tone={isShared ? 'primary' : 'neutral'} size={38} />}
+          title={displayName || t('profiles.sharing.unnamed')}
+          subtitle={joinDetails([t(`common.staffKinds.${staffKind}`), access])}
+        />
+      ))}
+    </ListCard>
+  );
+}
+
+export function LogReaders({ profile }) {
+  const { t } = useTranslation();
+  const query = useGetSharingQuery(profile.id);
+  return (
+    <>
+      <SectionHeader title={t('account.privacy.readers', { name: profile.name })} />
+      <QueryState query={query} skeleton={<ListSkeleton rowCount={2} />}>
+        {({ caregivers, careTeam, invitations }) => (
+          <>
+            {careTeam.length > 0 && (
+              <CareTeamList careTeam={careTeam} isShared={profile.shareLogWithCareTeam} />
+            )}
+            <MemberList profile={profile} caregivers={caregivers} />
+            <Notice icon="lock-closed" message={t('account.privacy.nobodyElse')} />
+            {invitations.length > 0 && (
+              <InvitationList profileId={profile.id} invitations={invitations} />
+            )}
+          </>
+        )}
+      </QueryState>
+    </>
+  );
+}
