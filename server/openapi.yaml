@@ -3,6 +3,165 @@ info:
   title: Isletta API
   version: 1.0.0
 paths:
+  /admin/staff:
+    get:
+      operationId: adminStaffList
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - admin
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedStaffAccountList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /admin/staff-applications:
+    get:
+      operationId: adminStaffApplicationsList
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - admin
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPendingStaffApplicationList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /admin/staff-applications/{id}/approve:
+    post:
+      operationId: adminStaffApplicationsApproveCreate
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this staff application.
+        required: true
+      tags:
+      - admin
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /admin/staff-applications/{id}/reject:
+    post:
+      operationId: adminStaffApplicationsRejectCreate
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this staff application.
+        required: true
+      tags:
+      - admin
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StaffDecisionRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /admin/staff/{id}/revoke:
+    post:
+      operationId: adminStaffRevokeCreate
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this user.
+        required: true
+      tags:
+      - admin
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StaffDecisionRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /admin/summary:
+    get:
+      operationId: adminSummaryRetrieve
+      description: Counts what is waiting for an admin.
+      tags:
+      - admin
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AdminSummary'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /auth/code:
     post:
       operationId: authCodeCreate
@@ -1027,6 +1186,109 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+    delete:
+      operationId: meDestroy
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/caregivers:
+    get:
+      operationId: meCaregiversList
+      description: Lists the caregivers of every profile that the user owns.
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/AccountCaregiver'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/staff-application:
+    get:
+      operationId: meStaffApplicationRetrieve
+      description: Returns the user's latest application.
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LatestStaffApplication'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: meStaffApplicationCreate
+      description: Applies for verification. The user's role changes only when an
+        admin approves.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StaffApplicationRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffApplication'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: meStaffApplicationDestroy
+      description: Withdraws a pending application, and returns unverified staff to
+        the patient role.
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /moderation/posts:
     get:
       operationId: moderationPostsList
@@ -1096,6 +1358,93 @@ paths:
       responses:
         '204':
           description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /notifications:
+    get:
+      operationId: notificationsList
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - notifications
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedNotificationList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /notifications/{id}/read:
+    post:
+      operationId: notificationsReadCreate
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        description: A UUID string identifying this notification.
+        required: true
+      tags:
+      - notifications
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /notifications/read-all:
+    post:
+      operationId: notificationsReadAllCreate
+      tags:
+      - notifications
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /notifications/unread:
+    get:
+      operationId: notificationsUnreadRetrieve
+      tags:
+      - notifications
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnreadNotifications'
+          description: ''
         4XX:
           description: The request was refused.
           content:
@@ -1994,7 +2343,7 @@ paths:
   /profiles/{profileId}/sharing:
     get:
       operationId: profilesSharingRetrieve
-      description: Lists the profile's caregivers and open invitations.
+      description: Lists the profile's caregivers, care team and open invitations.
       parameters:
       - in: path
         name: profileId
@@ -2048,6 +2397,53 @@ paths:
                 $ref: '#/components/schemas/Error'
 components:
   schemas:
+    AccountCaregiver:
+      type: object
+      properties:
+        role:
+          enum:
+          - editor
+          - viewer
+          type: string
+        userId:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        phone:
+          type: string
+          nullable: true
+          readOnly: true
+          description: Null for everyone but the owner.
+        id:
+          type: string
+          format: uuid
+          description: Of the grant.
+        profileName:
+          type: string
+      required:
+      - displayName
+      - id
+      - phone
+      - profileName
+      - role
+      - userId
+    AdminSummary:
+      type: object
+      properties:
+        staffApplicationCount:
+          type: integer
+        postCount:
+          type: integer
+        orderCount:
+          type: integer
+        membershipRequestCount:
+          type: integer
+      required:
+      - membershipRequestCount
+      - orderCount
+      - postCount
+      - staffApplicationCount
     AppConfig:
       type: object
       properties:
@@ -3066,6 +3462,15 @@ components:
       required:
       - size
       - sizeUnit
+    LatestStaffApplication:
+      type: object
+      properties:
+        application:
+          allOf:
+          - $ref: '#/components/schemas/StaffApplication'
+          nullable: true
+      required:
+      - application
     LogEntry:
       type: object
       description: A field without a value is omitted.
@@ -3533,6 +3938,60 @@ components:
       - profileId
       - subject
       - text
+    Notification:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        kind:
+          enum:
+          - consultationAssigned
+          - consultationMessage
+          - consultationClosed
+          - consultationEscalated
+          - carePlanStarted
+          - carePlanEnded
+          - followUpScheduled
+          - followUpMissed
+          - staffVerified
+          - staffRejected
+          - staffRevoked
+          - postCommented
+          - postRestored
+          - postRemoved
+          - orderConfirmed
+          - orderPaid
+          - orderShipped
+          - orderCompleted
+          - orderCancelled
+          - membershipActivated
+          type: string
+        routeName:
+          type: string
+          description: The app route that it opens.
+          maxLength: 40
+        routeParams:
+          type: object
+          additionalProperties:
+            type: string
+        eventCount:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          description: How often the event occurred while the notification was unread.
+        isRead:
+          type: boolean
+        occurredAt:
+          type: string
+          format: date-time
+          description: Of the latest event.
+      required:
+      - id
+      - kind
+      - routeName
+      - routeParams
     PaginatedCommentList:
       type: object
       required:
@@ -3585,6 +4044,19 @@ components:
         nextCursor:
           type: string
           nullable: true
+    PaginatedNotificationList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
+        nextCursor:
+          type: string
+          nullable: true
     PaginatedPatientSummaryList:
       type: object
       required:
@@ -3595,6 +4067,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/PatientSummary'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedPendingStaffApplicationList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PendingStaffApplication'
         nextCursor:
           type: string
           nullable: true
@@ -3621,6 +4106,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/QueuedConsultation'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedStaffAccountList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/StaffAccount'
         nextCursor:
           type: string
           nullable: true
@@ -3813,6 +4311,65 @@ components:
       - name
       - nextFollowUp
       - planPhase
+    PendingStaffApplication:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        staffKind:
+          enum:
+          - doctor
+          - nurse
+          - educator
+          - dietitian
+          - counsellor
+          type: string
+        fullName:
+          type: string
+          maxLength: 40
+        workplace:
+          type: string
+          maxLength: 100
+        licenceNumber:
+          type: string
+          maxLength: 40
+        status:
+          enum:
+          - pending
+          - approved
+          - rejected
+          - revoked
+          type: string
+          readOnly: true
+          default: pending
+        reason:
+          type: string
+          readOnly: true
+          description: Why it was rejected or revoked.
+        decidedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        user:
+          $ref: '#/components/schemas/StaffAccount'
+      required:
+      - createdAt
+      - decidedAt
+      - fullName
+      - id
+      - licenceNumber
+      - reason
+      - staffKind
+      - status
+      - user
+      - workplace
     Phone:
       type: object
       properties:
@@ -4420,7 +4977,13 @@ components:
           items:
             $ref: '#/components/schemas/Invitation'
           description: Empty for everyone but the owner.
+        careTeam:
+          type: array
+          items:
+            $ref: '#/components/schemas/PublicUser'
+          description: While the log is not shared, empty for everyone but the owner.
       required:
+      - careTeam
       - caregivers
       - invitations
     SignInCodeRequest:
@@ -4452,6 +5015,133 @@ components:
       required:
       - code
       - phone
+    StaffAccount:
+      type: object
+      description: An applicant or staff member as an admin sees them.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        phone:
+          type: string
+          description: E.164
+          maxLength: 16
+        displayName:
+          type: string
+          maxLength: 40
+        staffKind:
+          enum:
+          - doctor
+          - nurse
+          - educator
+          - dietitian
+          - counsellor
+          - ''
+          type: string
+        decidedApplication:
+          allOf:
+          - $ref: '#/components/schemas/StaffApplication'
+          nullable: true
+          readOnly: true
+          description: The latest one.
+      required:
+      - decidedApplication
+      - id
+      - phone
+    StaffApplication:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        staffKind:
+          enum:
+          - doctor
+          - nurse
+          - educator
+          - dietitian
+          - counsellor
+          type: string
+        fullName:
+          type: string
+          maxLength: 40
+        workplace:
+          type: string
+          maxLength: 100
+        licenceNumber:
+          type: string
+          maxLength: 40
+        status:
+          enum:
+          - pending
+          - approved
+          - rejected
+          - revoked
+          type: string
+          readOnly: true
+        reason:
+          type: string
+          readOnly: true
+          description: Why it was rejected or revoked.
+        decidedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - createdAt
+      - decidedAt
+      - fullName
+      - id
+      - licenceNumber
+      - reason
+      - staffKind
+      - status
+      - workplace
+    StaffApplicationRequest:
+      type: object
+      properties:
+        staffKind:
+          enum:
+          - doctor
+          - nurse
+          - educator
+          - dietitian
+          - counsellor
+          type: string
+        fullName:
+          type: string
+          minLength: 1
+          maxLength: 40
+        workplace:
+          type: string
+          minLength: 1
+          maxLength: 100
+        licenceNumber:
+          type: string
+          minLength: 1
+          maxLength: 40
+      required:
+      - fullName
+      - licenceNumber
+      - staffKind
+      - workplace
+    StaffDecisionRequest:
+      type: object
+      properties:
+        reason:
+          type: string
+          minLength: 1
+          description: Shown to the applicant.
+          maxLength: 300
+      required:
+      - reason
     SyncRequest:
       type: object
       properties:
@@ -4508,6 +5198,18 @@ components:
       required:
       - access
       - refresh
+    UnreadNotifications:
+      type: object
+      properties:
+        unreadCount:
+          type: integer
+        latest:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
+      required:
+      - latest
+      - unreadCount
     User:
       type: object
       properties:
