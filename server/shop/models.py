@@ -118,6 +118,11 @@ class Order(models.Model):
         return f"{self.serial_number:06d}"
 
     @property
+    def customer(self) -> User | None:
+        """The user, until the deletion of the account is requested."""
+        return self.user if self.user and self.user.is_active else None
+
+    @property
     def payment_due_at(self) -> datetime | None:
         return self.confirmed_at + PAYMENT_PERIOD if self.confirmed_at else None
 
