@@ -14,7 +14,7 @@ from rest_framework.views import APIView
 
 from accounts.permissions import IsAdmin
 from core.files import build_image_response
-from core.requests import get_user, validate_body
+from core.requests import validate_body
 from shop.catalog import replace_product_image, save_product, search_products
 from shop.catalog_serializers import (
     CatalogProductSerializer,

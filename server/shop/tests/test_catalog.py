@@ -32,15 +32,21 @@ def test_category_filters_the_list():
     assert list_product_ids(category="pump") == [str(pump.id)]
 
 
-@pytest.mark.parametrize("search", ["STRIPS", " strips  kestrel ", "５０", "试纸（50片）", "coding"])
+@pytest.mark.parametrize(
+    "search", ["STRIPS", " strips  kestrel ", "５０", "试纸（50片）", "coding"]
+)
 def test_search_matches_words_as_people_type_them(search):
-    strips = ProductFactory(name="Strips 血糖试纸（50片）", brand="Kestrel", description="No coding")
+    strips = ProductFactory(
+        name="Strips 血糖试纸（50片）", brand="Kestrel", description="No coding"
+    )
     ProductFactory(name="Lancets", brand="Kestrel")
 
     assert list_product_ids(search=search) == [str(strips.id)]
 
 
-@pytest.mark.parametrize("parameters", [{"search": "a\0"}, {"search": "a" * 101}, {"category": "x"}])
+@pytest.mark.parametrize(
+    "parameters", [{"search": "a\0"}, {"search": "a" * 101}, {"category": "x"}]
+)
 def test_invalid_filter_is_refused(parameters):
     assert create_client(UserFactory()).get("/products", parameters).status_code == 400
 

@@ -1,0 +1,24 @@
+import { useDialogs } from '../../components/dialogs/DialogProvider';
+import { Button } from '../../components/Button';
+import { useSubmit } from '../../components/form/useSubmit';
+import { useToast } from '../../components/toast';
+
+/**
+ * Asks `confirmation` (`{ title, message, cancelLabel? }`), then awaits `runAction()`. The result is
+ * a toast, because the refreshed data usually removes the button.
+ */
+export function ConfirmedActionButton({ confirmation, successMessage, runAction, ...buttonProps }) {
+  const { confirmAction } = useDialogs();
+  const { showError, showSuccess } = useToast();
+
+  const [submitAction, { isSubmitting }] = useSubmit(() =>
+    runAction().then(() => showSuccess(successMessage), showError),
+  );
+
+  async function handlePress() {
+    const { label, tone } = buttonProps;
+    if (await confirmAction({ ...confirmation, confirmLabel: label, tone })) await submitAction();
+  }
+
+  return <Button isLoading={isSubmitting} onPress={handlePress} {...buttonProps} />;
+}
