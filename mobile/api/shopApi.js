@@ -30,7 +30,11 @@ const shopApi = baseApi
       }),
       saveProduct: builder.mutation({
         /** @param {{ productId: string, body: Schemas['CatalogProductRequest'] }} request */
-        query: ({ productId, body }) => ({ path: `/catalog/products/${productId}`, method: 'PUT', body }),
+        query: ({ productId, body }) => ({
+          path: `/catalog/products/${productId}`,
+          method: 'PUT',
+          body,
+        }),
         invalidatesTags: ['Product'],
       }),
       uploadProductImage: builder.mutation({

@@ -40,7 +40,10 @@ export function ServiceDrawing({ accent, body, shade, trace, highlight }) {
 export function InsuranceDrawing({ accent, body, screen, highlight }) {
   return (
     <G>
-      <Path d="M60 8q14 10 31 11v25c0 20-13 33-31 41-18-8-31-21-31-41V19q17-1 31-11Z" fill={accent} />
+      <Path
+        d="M60 8q14 10 31 11v25c0 20-13 33-31 41-18-8-31-21-31-41V19q17-1 31-11Z"
+        fill={accent}
+      />
       <Path d="M60 8q14 10 31 11v25c0 20-13 33-31 41Z" fill={screen} opacity={0.18} />
       <Path
         d="M60 16q11 7 24 9v19c0 16-10 26-24 33-14-7-24-17-24-33V25q13-2 24-9Z"

@@ -28,7 +28,12 @@ export function ProductArtwork({ category, tone, isCompact }) {
   const { colors } = useTheme();
   const Drawing = DRAWINGS[category];
   return (
-    <Svg width="100%" height="100%" viewBox={isCompact ? '5 -9 110 110' : '-6 -8 132 132'} aria-hidden>
+    <Svg
+      width="100%"
+      height="100%"
+      viewBox={isCompact ? '5 -9 110 110' : '-6 -8 132 132'}
+      aria-hidden
+    >
       <G fill="none" strokeLinecap="round" strokeLinejoin="round">
         <Drawing
           accent={colors[tone]}

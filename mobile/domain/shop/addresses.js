@@ -20,5 +20,7 @@ export function buildAddressSuggestion({ region, city, district, street, streetN
 }
 
 export function formatAddress({ region, street }) {
-  return CHINESE_CHARACTER.test(region) ? joinDistinctParts([region, street], ' ') : joinDistinctParts([street, region], ', ');
+  return CHINESE_CHARACTER.test(region)
+    ? joinDistinctParts([region, street], ' ')
+    : joinDistinctParts([street, region], ', ');
 }

@@ -52,7 +52,8 @@ function priceLine({ product: addedProduct, qty }, { isMember, lines }) {
  */
 export function priceCart(items, quote = { isMember: false, lines: [] }) {
   const lines = items.map((item) => priceLine(item, quote));
-  const sumUnits = (getUnitFen) => computeSum(lines.map((line) => getUnitFen(line) * (line.qty ?? 0)));
+  const sumUnits = (getUnitFen) =>
+    computeSum(lines.map((line) => getUnitFen(line) * (line.qty ?? 0)));
   return {
     lines,
     isMember: quote.isMember,

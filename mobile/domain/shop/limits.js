@@ -10,7 +10,14 @@ export const PRODUCT_CATEGORIES = [
   'geneTest',
   'book',
 ];
-export const ORDER_STATUSES = ['requested', 'confirmed', 'paid', 'shipped', 'completed', 'cancelled'];
+export const ORDER_STATUSES = [
+  'requested',
+  'confirmed',
+  'paid',
+  'shipped',
+  'completed',
+  'cancelled',
+];
 
 export const MAX_CART_ITEM_COUNT = 10;
 export const MAX_TRACKING_NUMBER_LENGTH = 60;

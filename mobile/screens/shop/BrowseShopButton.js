@@ -6,5 +6,7 @@ import { Button } from '../../components/Button';
 export function BrowseShopButton() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  return <Button icon="storefront" label={t('shop.browse')} onPress={() => navigation.popTo('Shop')} />;
+  return (
+    <Button icon="storefront" label={t('shop.browse')} onPress={() => navigation.popTo('Shop')} />
+  );
 }

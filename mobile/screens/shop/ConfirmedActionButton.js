@@ -1,5 +1,5 @@
-import { useDialogs } from '../../components/dialogs/DialogProvider';
 import { Button } from '../../components/Button';
+import { useDialogs } from '../../components/dialogs/DialogProvider';
 import { useSubmit } from '../../components/form/useSubmit';
 import { useToast } from '../../components/toast';
 

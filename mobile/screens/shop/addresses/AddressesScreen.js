@@ -55,7 +55,11 @@ function AddressList({ addresses, cartAddressId }) {
     <ListCard>
       {addresses.map((address) =>
         cartAddressId ? (
-          <AddressChoice key={address.id} address={address} isSelected={address.id === cartAddressId} />
+          <AddressChoice
+            key={address.id}
+            address={address}
+            isSelected={address.id === cartAddressId}
+          />
         ) : (
           <AddressRow
             key={address.id}

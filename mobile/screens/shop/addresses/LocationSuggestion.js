@@ -34,7 +34,9 @@ export function LocationSuggestion({ onAccept }) {
         <ListRow
           title={formatAddress(suggestion)}
           subtitle={t('shop.location.check')}
-          trailing={<Button isCompact label={t('shop.location.accept')} onPress={acceptSuggestion} />}
+          trailing={
+            <Button isCompact label={t('shop.location.accept')} onPress={acceptSuggestion} />
+          }
         />
       </ListCard>
     );

@@ -38,7 +38,9 @@ function CatalogItem({ product }) {
       >
         <Row gap="xs" wrap style={styles.pills}>
           <StockPill stock={product.stock} />
-          {!product.active && <Pill tone="neutral" icon="eye-off" label={t('shop.catalog.hidden')} />}
+          {!product.active && (
+            <Pill tone="neutral" icon="eye-off" label={t('shop.catalog.hidden')} />
+          )}
         </Row>
       </ListRow>
     </ListCard>

@@ -44,7 +44,10 @@ function ProductEditor({ initialProduct }) {
   return (
     <Screen
       header={
-        <Header title={product ? t('shop.editor.title') : t('shop.catalog.add')} subtitle={product?.name} />
+        <Header
+          title={product ? t('shop.editor.title') : t('shop.catalog.add')}
+          subtitle={product?.name}
+        />
       }
       footer={
         <SubmitFooter

@@ -26,7 +26,11 @@ export function ProductFields({ control }) {
           <TextField {...getFieldProps('price')} {...priceProps} />
           <TextField {...getFieldProps('memberPrice')} {...priceProps} />
         </Row>
-        <TextField {...getFieldProps('stock')} hint={t('shop.editor.stockHint')} inputMode="numeric" />
+        <TextField
+          {...getFieldProps('stock')}
+          hint={t('shop.editor.stockHint')}
+          inputMode="numeric"
+        />
         <SwitchRow
           title={t('shop.editor.active')}
           subtitle={t('shop.editor.activeHint')}

@@ -30,13 +30,20 @@ function isWithinPrice(memberPriceText, { parent }) {
 }
 
 export function createProductSchema(t) {
-  const priceSchema = createDecimalSchema(t, { limits: PRICE_LIMITS, unit: t('shop.editor.currency') });
+  const priceSchema = createDecimalSchema(t, {
+    limits: PRICE_LIMITS,
+    unit: t('shop.editor.currency'),
+  });
   return object({
     name: createRequiredTextSchema(t, PRODUCT_MAX_LENGTHS.name),
     brand: createRequiredTextSchema(t, PRODUCT_MAX_LENGTHS.brand),
     description: createRequiredTextSchema(t, PRODUCT_MAX_LENGTHS.description),
     price: priceSchema,
-    memberPrice: priceSchema.test('withinPrice', t('shop.editor.memberPriceTooHigh'), isWithinPrice),
+    memberPrice: priceSchema.test(
+      'withinPrice',
+      t('shop.editor.memberPriceTooHigh'),
+      isWithinPrice,
+    ),
     stock: createDecimalSchema(t, { limits: STOCK_LIMITS, unit: '' }),
     videoUrl: string().when('category', {
       is: 'video',

@@ -19,6 +19,7 @@ import { useCart } from '../../../store/useCart';
 import { AddressRow } from '../addresses/AddressRow';
 import { BrowseShopButton } from '../BrowseShopButton';
 import { MembershipBanner } from '../membership/MembershipBanner';
+import { Totals } from '../Totals';
 
 function CartSummary({ pricedCart: { isMember, totalFen, memberSavingFen }, address }) {
   const { t } = useTranslation();
@@ -86,7 +87,11 @@ export function CartScreen({ route }) {
       <ScrollBody>
         <QueryState query={query}>
           {() => (
-            <EmptyState icon="cart" title={t('shop.cart.emptyTitle')} message={t('shop.cart.emptyMessage')}>
+            <EmptyState
+              icon="cart"
+              title={t('shop.cart.emptyTitle')}
+              message={t('shop.cart.emptyMessage')}
+            >
               <BrowseShopButton />
             </EmptyState>
           )}

@@ -19,9 +19,18 @@ function CategoryTile({ category, tone, isSelected, onPress }) {
   const backgroundColor = colors[`${tone}Tint`];
   const borderColor = isSelected ? colors[tone] : backgroundColor;
   return (
-    <Touchable role="radio" aria-checked={isSelected} onPress={onPress} style={[styles.tile, { width }]}>
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[styles.tile, { width }]}
+    >
       <View style={[styles.artwork, { backgroundColor, borderColor }]}>
-        {category ? <ProductArtwork isCompact category={category} tone={tone} /> : <Logo size={42} />}
+        {category ? (
+          <ProductArtwork isCompact category={category} tone={tone} />
+        ) : (
+          <Logo size={42} />
+        )}
       </View>
       <Text variant="small" color={isSelected ? tone : 'textMuted'} align="center">
         {t(`shop.categoryTiles.${category ?? 'all'}`)}
@@ -49,7 +58,12 @@ export function CategoryPicker({ value, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md, marginHorizontal: -SPACING.xs },
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: SPACING.md,
+    marginHorizontal: -SPACING.xs,
+  },
   tile: { alignItems: 'center', gap: SPACING.xs },
   artwork: {
     width: 54,

@@ -60,7 +60,11 @@ function ProductDetails({ product }) {
           title={t(`shop.product.delivery.${delivery}`)}
           subtitle={t('shop.product.limit', { count: product.maxQuantity })}
         />
-        <ListRow icon="wallet" title={t('shop.payLater.title')} subtitle={t('shop.payLater.message')} />
+        <ListRow
+          icon="wallet"
+          title={t('shop.payLater.title')}
+          subtitle={t('shop.payLater.message')}
+        />
       </ListCard>
       {MEDICAL_DEVICE_CATEGORIES.includes(product.category) && (
         <Notice message={t('shop.product.deviceNotice')} />
@@ -81,10 +85,16 @@ function ProductFooter({ product }) {
     haptics.notifySuccess();
   });
 
-  if (product.stock === 0) return <Button disabled tone="neutral" label={t('shop.stock.soldOut')} />;
+  if (product.stock === 0)
+    return <Button disabled tone="neutral" label={t('shop.stock.soldOut')} />;
   if (!cartItem) {
     return (
-      <SubmitFooter icon="cart" label={t('shop.product.add')} state={submitState} onPress={addToCart} />
+      <SubmitFooter
+        icon="cart"
+        label={t('shop.product.add')}
+        state={submitState}
+        onPress={addToCart}
+      />
     );
   }
   const [line] = priceCart([{ product, qty: cartItem.qty }]).lines;

@@ -68,7 +68,11 @@ function MembershipFooter({ membership }) {
 
   if (!membership) {
     return (
-      <SubmitFooter label={t('shop.membership.request')} state={submitState} onPress={submitRequest} />
+      <SubmitFooter
+        label={t('shop.membership.request')}
+        state={submitState}
+        onPress={submitRequest}
+      />
     );
   }
   if (membership.status === 'active') return <BrowseShopButton />;

@@ -68,7 +68,10 @@ function OrderDetails({ order }) {
           <OrderLineRow key={line.productId} line={line} />
         ))}
         <Divider />
-        <Totals totalFen={convertToFen(order.total)} memberSavingFen={convertToFen(order.memberSaving)} />
+        <Totals
+          totalFen={convertToFen(order.total)}
+          memberSavingFen={convertToFen(order.memberSaving)}
+        />
       </Card>
       <ContactCard order={order} isCustomer={isCustomer} />
       <OrderTimeline order={order} />

@@ -30,7 +30,11 @@ export function OrdersScreen({ navigation }) {
         query={query}
         renderItem={({ item }) => <OrderCard order={item} />}
         emptyState={
-          <EmptyState icon="receipt" title={t('shop.orders.emptyTitle')} message={t('shop.orders.emptyMessage')}>
+          <EmptyState
+            icon="receipt"
+            title={t('shop.orders.emptyTitle')}
+            message={t('shop.orders.emptyMessage')}
+          >
             <BrowseShopButton />
           </EmptyState>
         }

@@ -51,7 +51,11 @@ export function PaymentCard({ order }) {
           title={t('shop.payment.clinic')}
           details={joinDetails([clinicName, clinicAddress])}
         />
-        <PaymentMethod icon="card" title={t('shop.payment.transfer')} details={bankTransferDetails} />
+        <PaymentMethod
+          icon="card"
+          title={t('shop.payment.transfer')}
+          details={bankTransferDetails}
+        />
       </Column>
       <Notice message={t('shop.payment.reference', { number: order.number })} />
       {clinicPhone ? (
