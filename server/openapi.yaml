@@ -3,6 +3,86 @@ info:
   title: Isletta API
   version: 1.0.0
 paths:
+  /addresses:
+    get:
+      operationId: addressesList
+      description: Lists the user's addresses, the most recently saved or used one
+        first.
+      tags:
+      - addresses
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Address'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /addresses/{id}:
+    put:
+      operationId: addressesUpdate
+      description: Adds or edits an address.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - addresses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AddressRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Address'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: addressesDestroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - addresses
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /admin/staff:
     get:
       operationId: adminStaffList
@@ -426,6 +506,200 @@ paths:
       responses:
         '204':
           description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /cart-quote:
+    post:
+      operationId: cartQuoteCreate
+      description: Returns the current prices, stock and limits of a cart's products.
+        Changes nothing.
+      tags:
+      - cart-quote
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CartRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CartQuote'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /catalog/products:
+    get:
+      operationId: catalogProductsList
+      description: Lists all products, inactive ones included.
+      parameters:
+      - in: query
+        name: category
+        schema:
+          type: string
+          enum:
+          - book
+          - cgm
+          - geneTest
+          - insurance
+          - lancetInjection
+          - meter
+          - pump
+          - service
+          - video
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: search
+        schema:
+          type: string
+      tags:
+      - catalog
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedProductList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /catalog/products/{id}:
+    get:
+      operationId: catalogProductsRetrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - catalog
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CatalogProduct'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: catalogProductsUpdate
+      description: Adds or edits a product. Without `stockEdit` its stock stays as
+        it is.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - catalog
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CatalogProductRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CatalogProduct'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /catalog/products/{id}/image:
+    put:
+      operationId: catalogProductsImageUpdate
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - catalog
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ProductImageRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Product'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: catalogProductsImageDestroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - catalog
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Product'
+          description: ''
         4XX:
           description: The request was refused.
           content:
@@ -1289,6 +1563,147 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /membership:
+    get:
+      operationId: membershipRetrieve
+      tags:
+      - membership
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OwnMembership'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: membershipCreate
+      description: Requests lifetime membership.
+      tags:
+      - membership
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Membership'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: membershipDestroy
+      description: Withdraws the request.
+      tags:
+      - membership
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /memberships:
+    get:
+      operationId: membershipsList
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: status
+        schema:
+          type: string
+          enum:
+          - active
+          - requested
+      tags:
+      - memberships
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMembershipList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /memberships/{userId}:
+    delete:
+      operationId: membershipsDestroy
+      description: Removes a request. The user can make another.
+      parameters:
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - memberships
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /memberships/{userId}/activate:
+    post:
+      operationId: membershipsActivateCreate
+      parameters:
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - memberships
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Membership'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /moderation/posts:
     get:
       operationId: moderationPostsList
@@ -1472,6 +1887,162 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/LabelResult'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /order-queue:
+    get:
+      operationId: orderQueueList
+      description: 'Lists all users'' orders: unpaid ones for staff, and any for an
+        admin.'
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: status
+        schema:
+          type: string
+          enum:
+          - cancelled
+          - completed
+          - confirmed
+          - paid
+          - requested
+          - shipped
+      tags:
+      - order-queue
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedOrderList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /orders:
+    get:
+      operationId: ordersList
+      description: Lists the user's own orders, newest first.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - orders
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedOrderList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: ordersCreate
+      description: Requests an order and reserves its stock. A repeated `id` returns
+        the existing order.
+      tags:
+      - orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewOrderRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /orders/{id}:
+    get:
+      operationId: ordersRetrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /orders/{id}/status:
+    put:
+      operationId: ordersStatusUpdate
+      description: Moves the order to one of its `nextStatuses`.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OrderStatusRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
           description: ''
         4XX:
           description: The request was refused.
@@ -2006,6 +2577,109 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /products:
+    get:
+      operationId: productsList
+      description: Lists the products on sale, newest first.
+      parameters:
+      - in: query
+        name: category
+        schema:
+          type: string
+          enum:
+          - book
+          - cgm
+          - geneTest
+          - insurance
+          - lancetInjection
+          - meter
+          - pump
+          - service
+          - video
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: search
+        schema:
+          type: string
+      tags:
+      - products
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedProductList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /products/{id}:
+    get:
+      operationId: productsRetrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - products
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Product'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /products/{id}/image:
+    get:
+      operationId: productsImageRetrieve
+      description: Also serves the picture of an inactive product, which carts and
+        orders still show.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - products
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /profiles:
     get:
       operationId: profilesList
@@ -2428,6 +3102,55 @@ components:
       - profileName
       - role
       - userId
+    Address:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        recipientName:
+          type: string
+          maxLength: 40
+        phone:
+          type: string
+          maxLength: 40
+        region:
+          type: string
+          maxLength: 100
+        street:
+          type: string
+          maxLength: 200
+      required:
+      - id
+      - phone
+      - recipientName
+      - region
+      - street
+    AddressRequest:
+      type: object
+      properties:
+        recipientName:
+          type: string
+          minLength: 1
+          maxLength: 40
+        phone:
+          type: string
+          minLength: 1
+          maxLength: 40
+        region:
+          type: string
+          minLength: 1
+          maxLength: 100
+        street:
+          type: string
+          minLength: 1
+          maxLength: 200
+      required:
+      - phone
+      - recipientName
+      - region
+      - street
     AdminSummary:
       type: object
       properties:
@@ -2622,6 +3345,172 @@ components:
           type: string
       required:
       - role
+    CartQuote:
+      type: object
+      properties:
+        isMember:
+          type: boolean
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/QuoteLine'
+        existingOrder:
+          allOf:
+          - $ref: '#/components/schemas/Order'
+          nullable: true
+          description: Set if the cart was ordered but the response was lost.
+      required:
+      - existingOrder
+      - isMember
+      - lines
+    CartRequest:
+      type: object
+      properties:
+        orderId:
+          type: string
+          format: uuid
+          description: The id that the cart's order will have.
+        productIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 10
+      required:
+      - orderId
+      - productIds
+    CatalogProduct:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        category:
+          enum:
+          - cgm
+          - meter
+          - lancetInjection
+          - pump
+          - video
+          - service
+          - insurance
+          - geneTest
+          - book
+          type: string
+        name:
+          type: string
+          maxLength: 80
+        brand:
+          type: string
+          maxLength: 40
+        description:
+          type: string
+          maxLength: 2000
+        price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,6}(?:\.\d{0,2})?$
+          description: CNY
+        memberPrice:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,6}(?:\.\d{0,2})?$
+          description: CNY
+        stock:
+          type: integer
+          readOnly: true
+          description: Units that no order has reserved.
+        active:
+          type: boolean
+        imagePath:
+          type: string
+          nullable: true
+          readOnly: true
+        maxQuantity:
+          type: integer
+          description: The most units that one account may hold in its unpaid orders
+            together.
+          readOnly: true
+        requiresShipping:
+          type: boolean
+          readOnly: true
+        videoUrl:
+          oneOf:
+          - type: string
+            format: uri
+            maxLength: 500
+          - type: string
+            maxLength: 0
+      required:
+      - brand
+      - category
+      - description
+      - id
+      - imagePath
+      - maxQuantity
+      - memberPrice
+      - name
+      - price
+      - requiresShipping
+      - stock
+    CatalogProductRequest:
+      type: object
+      properties:
+        category:
+          enum:
+          - cgm
+          - meter
+          - lancetInjection
+          - pump
+          - video
+          - service
+          - insurance
+          - geneTest
+          - book
+          type: string
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        brand:
+          type: string
+          minLength: 1
+          maxLength: 40
+        description:
+          type: string
+          minLength: 1
+          maxLength: 2000
+        price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,6}(?:\.\d{0,2})?$
+          description: CNY
+        memberPrice:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,6}(?:\.\d{0,2})?$
+          description: CNY
+        active:
+          type: boolean
+        videoUrl:
+          oneOf:
+          - type: string
+            format: uri
+            maxLength: 500
+          - type: string
+            maxLength: 0
+        stockEdit:
+          allOf:
+          - $ref: '#/components/schemas/StockEditRequest'
+          writeOnly: true
+      required:
+      - brand
+      - category
+      - description
+      - memberPrice
+      - name
+      - price
     CheckInRequest:
       type: object
       properties:
@@ -2950,6 +3839,23 @@ components:
       - id
       - name
       - updatedAt
+    Customer:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        displayName:
+          type: string
+          maxLength: 40
+        phone:
+          type: string
+          description: E.164
+          maxLength: 16
+      required:
+      - id
+      - phone
     DutyStatus:
       type: object
       properties:
@@ -3750,6 +4656,29 @@ components:
           $ref: '#/components/schemas/CommunityMember'
       required:
       - member
+    Membership:
+      type: object
+      properties:
+        customer:
+          $ref: '#/components/schemas/Customer'
+        type:
+          enum:
+          - lifetime
+          type: string
+        status:
+          enum:
+          - requested
+          - active
+          type: string
+        since:
+          type: string
+          format: date
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - customer
     Message:
       type: object
       properties:
@@ -3938,6 +4867,44 @@ components:
       - profileId
       - subject
       - text
+    NewOrderLineRequest:
+      type: object
+      properties:
+        productId:
+          type: string
+          format: uuid
+        qty:
+          type: integer
+          maximum: 10
+          minimum: 1
+        unitPrice:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,6}(?:\.\d{0,2})?$
+          description: The price that the user saw.
+      required:
+      - productId
+      - qty
+      - unitPrice
+    NewOrderRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/NewOrderLineRequest'
+          maxItems: 10
+          minItems: 1
+        addressId:
+          type: string
+          format: uuid
+          description: Required if a product ships.
+      required:
+      - id
+      - lines
     Notification:
       type: object
       properties:
@@ -3992,6 +4959,202 @@ components:
       - kind
       - routeName
       - routeParams
+    Order:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Generated by the client.
+        number:
+          type: string
+          description: The reference that the customer quotes when paying.
+          readOnly: true
+        customer:
+          allOf:
+          - $ref: '#/components/schemas/Customer'
+          nullable: true
+        status:
+          enum:
+          - requested
+          - confirmed
+          - paid
+          - shipped
+          - completed
+          - cancelled
+          type: string
+        nextStatuses:
+          type: array
+          items:
+            enum:
+            - requested
+            - confirmed
+            - paid
+            - shipped
+            - completed
+            - cancelled
+            type: string
+          readOnly: true
+          description: What this user may set.
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/OrderLine'
+        total:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        memberSaving:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,10}(?:\.\d{0,2})?$
+        requiresShipping:
+          type: boolean
+        address:
+          allOf:
+          - $ref: '#/components/schemas/OrderAddress'
+          nullable: true
+        trackingNumber:
+          type: string
+          maxLength: 60
+        cancellationReason:
+          enum:
+          - customer
+          - admin
+          - unpaid
+          - accountDeleted
+          - ''
+          type: string
+        paymentDueAt:
+          type: string
+          format: date-time
+          nullable: true
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+        confirmedAt:
+          type: string
+          format: date-time
+          nullable: true
+        paidAt:
+          type: string
+          format: date-time
+          nullable: true
+        shippedAt:
+          type: string
+          format: date-time
+          nullable: true
+        completedAt:
+          type: string
+          format: date-time
+          nullable: true
+        cancelledAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - address
+      - customer
+      - lines
+      - memberSaving
+      - nextStatuses
+      - number
+      - paymentDueAt
+      - requiresShipping
+      - total
+    OrderAddress:
+      type: object
+      properties:
+        recipientName:
+          type: string
+          maxLength: 40
+        phone:
+          type: string
+          maxLength: 40
+        region:
+          type: string
+          maxLength: 100
+        street:
+          type: string
+          maxLength: 200
+      required:
+      - phone
+      - recipientName
+      - region
+      - street
+    OrderLine:
+      type: object
+      properties:
+        productId:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 80
+        category:
+          enum:
+          - cgm
+          - meter
+          - lancetInjection
+          - pump
+          - video
+          - service
+          - insurance
+          - geneTest
+          - book
+          type: string
+        imagePath:
+          type: string
+          nullable: true
+          readOnly: true
+        qty:
+          type: integer
+          maximum: 32767
+          minimum: 0
+        unitPrice:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,6}(?:\.\d{0,2})?$
+        videoUrl:
+          type: string
+          nullable: true
+          readOnly: true
+          description: For the customer, after payment.
+      required:
+      - category
+      - imagePath
+      - name
+      - productId
+      - qty
+      - unitPrice
+      - videoUrl
+    OrderStatusRequest:
+      type: object
+      properties:
+        status:
+          enum:
+          - requested
+          - confirmed
+          - paid
+          - shipped
+          - completed
+          - cancelled
+          type: string
+        trackingNumber:
+          type: string
+          maxLength: 60
+      required:
+      - status
+    OwnMembership:
+      type: object
+      properties:
+        membership:
+          allOf:
+          - $ref: '#/components/schemas/Membership'
+          nullable: true
+      required:
+      - membership
     PaginatedCommentList:
       type: object
       required:
@@ -4031,6 +5194,19 @@ components:
         nextCursor:
           type: string
           nullable: true
+    PaginatedMembershipList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Membership'
+        nextCursor:
+          type: string
+          nullable: true
     PaginatedModerationPostList:
       type: object
       required:
@@ -4054,6 +5230,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Notification'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedOrderList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Order'
         nextCursor:
           type: string
           nullable: true
@@ -4093,6 +5282,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Post'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedProductList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Product'
         nextCursor:
           type: string
           nullable: true
@@ -4638,6 +5840,83 @@ components:
       required:
       - id
       - topic
+    Product:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        category:
+          enum:
+          - cgm
+          - meter
+          - lancetInjection
+          - pump
+          - video
+          - service
+          - insurance
+          - geneTest
+          - book
+          type: string
+        name:
+          type: string
+          maxLength: 80
+        brand:
+          type: string
+          maxLength: 40
+        description:
+          type: string
+          maxLength: 2000
+        price:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,6}(?:\.\d{0,2})?$
+          description: CNY
+        memberPrice:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,6}(?:\.\d{0,2})?$
+          description: CNY
+        stock:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          description: Units that no order has reserved.
+        active:
+          type: boolean
+        imagePath:
+          type: string
+          nullable: true
+          readOnly: true
+        maxQuantity:
+          type: integer
+          description: The most units that one account may hold in its unpaid orders
+            together.
+          readOnly: true
+        requiresShipping:
+          type: boolean
+          readOnly: true
+      required:
+      - brand
+      - category
+      - description
+      - id
+      - imagePath
+      - maxQuantity
+      - memberPrice
+      - name
+      - price
+      - requiresShipping
+    ProductImageRequest:
+      type: object
+      properties:
+        image:
+          type: string
+          format: binary
+          writeOnly: true
+      required:
+      - image
     Profile:
       type: object
       properties:
@@ -4828,6 +6107,17 @@ components:
           nullable: true
       required:
       - subject
+    QuoteLine:
+      type: object
+      properties:
+        product:
+          $ref: '#/components/schemas/Product'
+        orderedQty:
+          type: integer
+          description: Units that count against `maxQuantity`.
+      required:
+      - orderedQty
+      - product
     ReadOnlyEntry:
       type: object
       description: A field without a value is omitted.
@@ -5142,6 +6432,32 @@ components:
           maxLength: 300
       required:
       - reason
+    StockEdit:
+      type: object
+      properties:
+        expected:
+          type: integer
+          description: The stock that the admin saw; 0 if new.
+        new:
+          type: integer
+          maximum: 100000
+          minimum: 0
+      required:
+      - expected
+      - new
+    StockEditRequest:
+      type: object
+      properties:
+        expected:
+          type: integer
+          description: The stock that the admin saw; 0 if new.
+        new:
+          type: integer
+          maximum: 100000
+          minimum: 0
+      required:
+      - expected
+      - new
     SyncRequest:
       type: object
       properties:
