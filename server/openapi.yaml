@@ -3436,12 +3436,9 @@ components:
           type: boolean
           readOnly: true
         videoUrl:
-          oneOf:
-          - type: string
-            format: uri
-            maxLength: 500
-          - type: string
-            maxLength: 0
+          type: string
+          format: uri
+          maxLength: 500
       required:
       - brand
       - category
@@ -3494,12 +3491,10 @@ components:
         active:
           type: boolean
         videoUrl:
-          oneOf:
-          - type: string
-            format: uri
-            maxLength: 500
-          - type: string
-            maxLength: 0
+          type: string
+          format: uri
+          minLength: 1
+          maxLength: 500
         stockEdit:
           allOf:
           - $ref: '#/components/schemas/StockEditRequest'
