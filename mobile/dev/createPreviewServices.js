@@ -33,6 +33,7 @@ export function createPreviewServices() {
     linking: {
       dialNumber: async (phoneNumber) => recordNativeCall('dialNumber', phoneNumber),
       openAppSettings: async () => recordNativeCall('openAppSettings'),
+      openWebPage: async (url) => recordNativeCall('openWebPage', url),
       shareText: async (message) => recordNativeCall('shareText', message),
     },
     localization: { getLanguageTag: () => navigator.language },

@@ -15,3 +15,9 @@ test('passes text to the share sheet as its message', async () => {
 
   expect(Share.share).toHaveBeenCalledWith({ message: 'ABCDE-23456' });
 });
+
+test('opens a web page in the browser', async () => {
+  await linking.openWebPage('https://localhost/guide');
+
+  expect(Linking.openURL).toHaveBeenCalledWith('https://localhost/guide');
+});

@@ -25,11 +25,16 @@ export function createTestServices(server, overrides) {
     dateTimePicker: { openDialog: jest.fn() },
     fetch: server.fetch,
     haptics: { notifySuccess: jest.fn() },
-    linking: { dialNumber: jest.fn().mockResolvedValue(), openAppSettings: jest.fn() },
+    linking: {
+      dialNumber: jest.fn().mockResolvedValue(),
+      openAppSettings: jest.fn(),
+      openWebPage: jest.fn().mockResolvedValue(),
+    },
     localization: { getLanguageTag: () => 'en-GB' },
     localNotifications: new MemoryNotifications(),
     network: { addConnectivityListener: addNoListener },
     secureStorage: createSecureStorage(),
+    video: { Player: jest.fn(() => null) },
     ...overrides,
   };
 }

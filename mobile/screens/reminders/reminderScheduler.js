@@ -2,9 +2,11 @@ import { Mutex } from 'async-mutex';
 
 import { canEditLog } from '../../domain/profiles';
 import { getReminderDayRange, getReminderEntryType, listReminders } from '../../domain/reminders';
+import { formatInstant } from '../../locales/formatters';
 import { getReminderSettings } from '../../store/reminderSettings';
 
-const ID_PREFIX = 'reminder:';
+const LOG_ID_PREFIX = 'reminder:';
+const LECTURE_ID_PREFIX = 'lecture:';
 // iOS truncates a time to whole seconds and rejects one that has passed.
 const MIN_LEAD_TIME_MS = 2000;
 
@@ -12,13 +14,23 @@ const MIN_LEAD_TIME_MS = 2000;
 function createNotification(t, profile, { kind, time, dailyTime }) {
   const params = { profileId: profile.id, type: getReminderEntryType(kind) };
   return {
-    id: `${ID_PREFIX}${profile.id}:${kind}:${time ?? dailyTime}`,
+    id: `${LOG_ID_PREFIX}${profile.id}:${kind}:${time ?? dailyTime}`,
     title: t(`reminders.notification.titles.${kind}`),
     body: t('reminders.notification.body', { name: profile.name }),
     route: { name: 'AddEntry', params },
     isTimeSensitive: true,
     time,
     dailyTime,
+  };
+}
+
+function createLectureNotification(t, { lectureId, title, startAt, time }) {
+  return {
+    id: `${LECTURE_ID_PREFIX}${lectureId}:${time}`,
+    title: t('learn.reminder.notification', { time: formatInstant(t, startAt, 'time') }),
+    body: title,
+    route: { name: 'Lecture', params: { lectureId } },
+    time,
   };
 }
 
@@ -33,9 +45,7 @@ export class ReminderScheduler {
 
   /** Cancels the reminders that no longer apply and, if `isPermitted`, schedules the others. */
   reconcileReminders({ t, profiles, settingsByProfileId, isPermitted }) {
-    const { localNotifications } = this;
     return this.mutex.runExclusive(async () => {
-      await localNotifications.configure({ channelName: t('reminders.title') });
       const notifications = [];
       for (const profile of profiles.filter(canEditLog)) {
         const settings = getReminderSettings(settingsByProfileId, profile.id);
@@ -44,25 +54,39 @@ export class ReminderScheduler {
           ...reminders.map((reminder) => createNotification(t, profile, reminder)),
         );
       }
-
-      const currentIds = notifications.map(({ id }) => id);
-      for (const id of await localNotifications.listScheduledIds()) {
-        const isObsolete = id.startsWith(ID_PREFIX) && !currentIds.includes(id);
-        if (isObsolete) await localNotifications.cancelNotification(id);
-      }
-
-      // One that is already due is left alone: Android may still be about to deliver it.
-      for (const notification of isPermitted ? notifications : []) {
-        const isDue =
-          notification.time && Date.parse(notification.time) < Date.now() + MIN_LEAD_TIME_MS;
-        if (!isDue) await localNotifications.scheduleNotification(notification);
-      }
+      await this.replaceNotifications({ t, idPrefix: LOG_ID_PREFIX, notifications, isPermitted });
     });
+  }
+
+  reconcileLectureReminders({ t, reminders, isPermitted }) {
+    const notifications = reminders.map((reminder) => createLectureNotification(t, reminder));
+    return this.mutex.runExclusive(() =>
+      this.replaceNotifications({ t, idPrefix: LECTURE_ID_PREFIX, notifications, isPermitted }),
+    );
   }
 
   /** Cancels every local notification, not only reminders: all of them belong to the account. */
   cancelAllNotifications() {
     return this.mutex.runExclusive(() => this.localNotifications.cancelAllNotifications());
+  }
+
+  /** Leaves the notifications whose id does not start with `idPrefix` untouched. */
+  async replaceNotifications({ t, idPrefix, notifications, isPermitted }) {
+    const { localNotifications } = this;
+    await localNotifications.configure({ channelName: t('reminders.title') });
+
+    const currentIds = notifications.map(({ id }) => id);
+    for (const id of await localNotifications.listScheduledIds()) {
+      const isObsolete = id.startsWith(idPrefix) && !currentIds.includes(id);
+      if (isObsolete) await localNotifications.cancelNotification(id);
+    }
+
+    // One that is already due is left alone: Android may still be about to deliver it.
+    for (const notification of isPermitted ? notifications : []) {
+      const isDue =
+        notification.time && Date.parse(notification.time) < Date.now() + MIN_LEAD_TIME_MS;
+      if (!isDue) await localNotifications.scheduleNotification(notification);
+    }
   }
 
   async loadReminders(profileId, settings) {

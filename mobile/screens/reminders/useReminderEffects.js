@@ -7,6 +7,10 @@ import { ReminderScheduler } from './reminderScheduler';
 import { useToast } from '../../components/toast';
 import { useDataLayer, useServices } from '../../store/dependencies';
 import { useDocument } from '../../store/documents';
+import {
+  LECTURE_REMINDERS_DOCUMENT,
+  useLectureReminderRefresh,
+} from '../../store/lectureReminders';
 import { useNotificationPermission } from '../../store/notificationPermission';
 import { REMINDERS_DOCUMENT } from '../../store/reminderSettings';
 import { selectProfiles, selectUserId } from '../../store/sessionSlice';
@@ -41,6 +45,21 @@ function useReminderScheduling(scheduler) {
     showError,
     t,
   ]);
+}
+
+function useLectureReminderScheduling(scheduler) {
+  const { t } = useTranslation();
+  const { showError } = useToast();
+  const [{ currentData: reminders }] = useDocument(LECTURE_REMINDERS_DOCUMENT);
+  const isPermitted = useNotificationPermission().status === 'granted';
+  useLectureReminderRefresh();
+
+  useEffect(() => {
+    if (!reminders) return;
+    scheduler
+      .reconcileLectureReminders({ t, reminders, isPermitted })
+      .catch(() => showError(SCHEDULING_ERROR));
+  }, [isPermitted, reminders, scheduler, showError, t]);
 }
 
 function useCancellationAtSignOut(scheduler) {
@@ -78,6 +97,7 @@ export function useReminderEffects() {
     () => new ReminderScheduler({ localNotifications, logRepositories, userId }),
   );
   useReminderScheduling(scheduler);
+  useLectureReminderScheduling(scheduler);
   useCancellationAtSignOut(scheduler);
   useNotificationTaps();
 }
