@@ -242,6 +242,146 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /articles:
+    get:
+      operationId: articlesList
+      description: Lists articles, newest first. Topic justDiagnosed is a series,
+        and is listed oldest first.
+      parameters:
+      - in: query
+        name: author
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: language
+        schema:
+          type: string
+          enum:
+          - en
+          - zh-CN
+      - in: query
+        name: search
+        schema:
+          type: string
+      - in: query
+        name: topic
+        schema:
+          type: string
+          enum:
+          - everyday
+          - exercise
+          - feelings
+          - food
+          - justDiagnosed
+          - lowsAndHighs
+          - numbers
+      tags:
+      - articles
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedArticleSummaryList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /articles/{id}:
+    get:
+      operationId: articlesRetrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - articles
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Article'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: articlesUpdate
+      description: Publishes an article under a client-generated id, or edits the
+        user's own.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - articles
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ArticleRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Article'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: articlesDestroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - articles
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /auth/code:
     post:
       operationId: authCodeCreate
@@ -1409,6 +1549,164 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Profile'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /lectures:
+    get:
+      operationId: lecturesList
+      description: 'Lists lectures by start time: earliest first, or with `host` latest
+        first.'
+      parameters:
+      - in: query
+        name: before
+        schema:
+          type: string
+          format: date-time
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: ended
+        schema:
+          type: boolean
+      - in: query
+        name: host
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: since
+        schema:
+          type: string
+          format: date-time
+      tags:
+      - lectures
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedLectureList'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /lectures/{id}:
+    get:
+      operationId: lecturesRetrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - lectures
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Lecture'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: lecturesUpdate
+      description: Schedules a lecture under a client-generated id, or edits the user's
+        own.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - lectures
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LectureRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Lecture'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: lecturesDestroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - lectures
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /lectures/{id}/end:
+    post:
+      operationId: lecturesEndCreate
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - lectures
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Lecture'
           description: ''
         4XX:
           description: The request was refused.
@@ -3189,6 +3487,154 @@ components:
       - clinicPhone
       - emergencyPhone
       - helplinePhone
+    Article:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        author:
+          allOf:
+          - $ref: '#/components/schemas/PublicUser'
+          readOnly: true
+        title:
+          type: string
+          maxLength: 120
+        summary:
+          type: string
+          maxLength: 200
+        topic:
+          enum:
+          - justDiagnosed
+          - lowsAndHighs
+          - food
+          - numbers
+          - exercise
+          - everyday
+          - feelings
+          type: string
+        coverIndex:
+          type: integer
+          maximum: 3
+          minimum: 0
+        language:
+          enum:
+          - en
+          - zh-CN
+          type: string
+          readOnly: true
+        readingMinutes:
+          type: integer
+          readOnly: true
+        publishedAt:
+          type: string
+          format: date-time
+        body:
+          type: string
+          description: Markdown
+          maxLength: 20000
+      required:
+      - author
+      - body
+      - coverIndex
+      - id
+      - language
+      - readingMinutes
+      - summary
+      - title
+      - topic
+    ArticleRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        summary:
+          type: string
+          minLength: 1
+          maxLength: 200
+        topic:
+          enum:
+          - justDiagnosed
+          - lowsAndHighs
+          - food
+          - numbers
+          - exercise
+          - everyday
+          - feelings
+          type: string
+        coverIndex:
+          type: integer
+          maximum: 3
+          minimum: 0
+        publishedAt:
+          type: string
+          format: date-time
+        body:
+          type: string
+          minLength: 1
+          description: Markdown
+          maxLength: 20000
+      required:
+      - body
+      - coverIndex
+      - summary
+      - title
+      - topic
+    ArticleSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        author:
+          allOf:
+          - $ref: '#/components/schemas/PublicUser'
+          readOnly: true
+        title:
+          type: string
+          maxLength: 120
+        summary:
+          type: string
+          maxLength: 200
+        topic:
+          enum:
+          - justDiagnosed
+          - lowsAndHighs
+          - food
+          - numbers
+          - exercise
+          - everyday
+          - feelings
+          type: string
+        coverIndex:
+          type: integer
+          maximum: 3
+          minimum: 0
+        language:
+          enum:
+          - en
+          - zh-CN
+          type: string
+          readOnly: true
+        readingMinutes:
+          type: integer
+          readOnly: true
+        publishedAt:
+          type: string
+          format: date-time
+      required:
+      - author
+      - coverIndex
+      - id
+      - language
+      - readingMinutes
+      - summary
+      - title
+      - topic
     AttachedReading:
       type: object
       description: A field without a value is omitted.
@@ -4372,6 +4818,86 @@ components:
           nullable: true
       required:
       - application
+    Lecture:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        host:
+          allOf:
+          - $ref: '#/components/schemas/PublicUser'
+          readOnly: true
+        title:
+          type: string
+          maxLength: 120
+        description:
+          type: string
+          maxLength: 1000
+        startAt:
+          type: string
+          format: date-time
+        endAt:
+          type: string
+          format: date-time
+          readOnly: true
+          description: When the host ended it, or else when it ends automatically.
+        status:
+          enum:
+          - scheduled
+          - live
+          - ended
+          type: string
+          readOnly: true
+        streamUrl:
+          type: string
+          format: uri
+          maxLength: 1000
+        replayUrl:
+          oneOf:
+          - type: string
+            format: uri
+            maxLength: 1000
+          - type: string
+            maxLength: 0
+      required:
+      - endAt
+      - host
+      - id
+      - startAt
+      - status
+      - streamUrl
+      - title
+    LectureRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        description:
+          type: string
+          maxLength: 1000
+        startAt:
+          type: string
+          format: date-time
+        streamUrl:
+          type: string
+          format: uri
+          minLength: 1
+          maxLength: 1000
+        replayUrl:
+          oneOf:
+          - type: string
+            format: uri
+            maxLength: 1000
+          - type: string
+            maxLength: 0
+      required:
+      - startAt
+      - streamUrl
+      - title
     LogEntry:
       type: object
       description: A field without a value is omitted.
@@ -5150,6 +5676,19 @@ components:
           nullable: true
       required:
       - membership
+    PaginatedArticleSummaryList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ArticleSummary'
+        nextCursor:
+          type: string
+          nullable: true
     PaginatedCommentList:
       type: object
       required:
@@ -5173,6 +5712,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Consultation'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedLectureList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Lecture'
         nextCursor:
           type: string
           nullable: true
