@@ -1,6 +1,9 @@
 from typing import Any
 from urllib.parse import parse_qs, urlsplit
 
+from django.core.exceptions import ValidationError
+from django.db import DataError
+from rest_framework.exceptions import NotFound
 from rest_framework.pagination import CursorPagination
 from rest_framework.response import Response
 
@@ -10,6 +13,13 @@ class NewestFirstPagination(CursorPagination):
 
     ordering: str | tuple[str, ...] = "-created_at"
     page_size = 20
+
+    def paginate_queryset(self, *args: Any, **kwargs: Any) -> list[Any] | None:
+        # DRF does not check that a cursor's position is a value of the ordering field.
+        try:
+            return super().paginate_queryset(*args, **kwargs)
+        except (DataError, ValidationError, ValueError) as error:
+            raise NotFound(self.invalid_cursor_message) from error
 
     def get_paginated_response(self, data: Any) -> Response:
         next_link = self.get_next_link()

@@ -1,3 +1,6 @@
+from base64 import b64encode
+
+from accounts.tests.factories import UserFactory
 from core.tests.helpers import create_client
 
 
@@ -19,3 +22,9 @@ def test_oversized_body_is_refused(settings):
     response = create_client().post("/auth/refresh", {"refresh": "x" * 200})
 
     assert (response.status_code, response.json()["code"]) == (413, "request_too_large")
+
+
+def test_cursor_with_an_invalid_position_is_not_found():
+    response = create_client(UserFactory()).get("/articles", {"cursor": b64encode(b"p=abc")})
+
+    assert response.status_code == 404
