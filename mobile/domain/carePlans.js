@@ -13,6 +13,12 @@ export function findScheduledFollowUp(plan) {
   return plan.followUps.find((followUp) => followUp.status === 'scheduled');
 }
 
+/** Returns the latest past follow-up if it was missed. */
+export function findMissedFollowUp(plan) {
+  const latestFollowUp = plan.followUps.find((followUp) => followUp.status !== 'scheduled');
+  return latestFollowUp?.status === 'missed' ? latestFollowUp : undefined;
+}
+
 export function getIntensiveRange(intensiveStart) {
   return { firstDay: intensiveStart, lastDay: addDays(intensiveStart, INTENSIVE_DAY_COUNT - 1) };
 }

@@ -1,5 +1,6 @@
 import {
   computeIntensiveDayNumber,
+  findMissedFollowUp,
   getPatientStatus,
   INTERVAL_MONTH_COUNTS,
   MAX_CARE_NOTES_LENGTH,
@@ -24,6 +25,16 @@ test.each([
   ['missed', { planPhase: 'followUp', nextFollowUp: '2026-02-01', missedFollowUp: '2025-12-01' }],
 ])('a patient has status %s', (expected, patient) => {
   expect(getPatientStatus(patient, '2026-01-05')).toBe(expected);
+});
+
+test.each([
+  [['scheduled', 'missed', 'done'], { status: 'missed' }],
+  [['scheduled', 'done', 'missed'], undefined],
+  [['scheduled'], undefined],
+])('the missed follow-up among %j is %j', (statuses, expected) => {
+  const followUps = statuses.map((status) => ({ status }));
+
+  expect(findMissedFollowUp({ followUps })).toEqual(expected);
 });
 
 test('the intervals match the server', () => {

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useDispatch } from 'react-redux';
 
 import { callEndpoint } from './callEndpoint';
@@ -22,8 +22,11 @@ export function usePatient(patientId) {
     );
   }, [dispatch, patientId, fulfilledTimeStamp]);
 
-  // RTK Query keeps the last data after an error.
-  const hasAccessEnded = query.error?.code === 'not_found';
+  // RTK Query keeps the last data after an error. It stays hidden until a request succeeds.
+  const [hasAccessEnded, setHasAccessEnded] = useState(false);
+  if (!hasAccessEnded && query.error?.code === 'not_found') setHasAccessEnded(true);
+  if (hasAccessEnded && query.status === 'fulfilled') setHasAccessEnded(false);
+
   const currentData = hasAccessEnded ? undefined : query.currentData;
   return { ...query, currentData, hasAccessEnded, logSource };
 }

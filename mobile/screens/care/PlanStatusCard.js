@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { formatDaysUntil } from './careFormatters';
 import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/Layout';
+import { Notice } from '../../components/Notice';
 import { Pill } from '../../components/Pill';
 import { Quantity } from '../../components/Quantity';
 import { Ring } from '../../components/Ring';
@@ -11,6 +12,7 @@ import { useTheme } from '../../components/ThemeProvider';
 import { useNow } from '../../components/useNow';
 import {
   computeIntensiveDayNumber,
+  findMissedFollowUp,
   getIntensiveRange,
   INTENSIVE_DAY_COUNT,
 } from '../../domain/carePlans';
@@ -64,13 +66,22 @@ function NextFollowUp({ dueDate, today }) {
 }
 
 export function PlanStatusCard({ plan }) {
+  const { t } = useTranslation();
   const today = getLocalDay(useNow());
+  const missedFollowUp = findMissedFollowUp(plan);
   return (
     <Card accessible>
       {plan.phase === 'intensive' ? (
         <IntensiveProgress plan={plan} today={today} />
       ) : (
         <NextFollowUp dueDate={plan.nextFollowUp} today={today} />
+      )}
+      {missedFollowUp && (
+        <Notice
+          tone="warning"
+          icon="alert-circle"
+          message={t('care.missedNotice', { date: formatDay(t, missedFollowUp.dueDate, 'short') })}
+        />
       )}
     </Card>
   );

@@ -1,6 +1,6 @@
 import { computeIntensiveDayNumber, INTENSIVE_DAY_COUNT } from '../../domain/carePlans';
 import { countDaysBetween } from '../../domain/time';
-import { formatDay, joinDetails } from '../../locales/formatters';
+import { formatAge, formatDay, joinDetails } from '../../locales/formatters';
 
 export function formatDaysUntil(t, dueDate, today) {
   const count = countDaysBetween(today, dueDate);
@@ -27,4 +27,10 @@ export function formatNextFollowUp(t, plan, today) {
 
 export function formatStaffName(t, staff) {
   return staff?.displayName || t('care.unnamedStaff');
+}
+
+export function formatLastReading(t, { isLogShared, lastReadingAt }, now) {
+  if (!isLogShared) return t('care.logNotShared.title');
+  if (!lastReadingAt) return t('home.noReadingsYet');
+  return t('care.patients.lastReading', { age: formatAge(t, lastReadingAt, now) });
 }

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { formatLastReading } from './patientFormatters';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { useNow } from '../../../components/useNow';
 import { getLocalDay } from '../../../domain/time';
 import { formatGlucoseRange } from '../../../locales/entryFormatters';
-import { formatNextFollowUp } from '../careFormatters';
+import { joinDetails } from '../../../locales/formatters';
+import { formatLastReading, formatNextFollowUp } from '../careFormatters';
 
 export function PatientCard({ patient }) {
   const { t } = useTranslation();
@@ -17,7 +17,8 @@ export function PatientCard({ patient }) {
     <ListCard>
       <ListRow
         icon="calendar"
-        title={t('care.title')}
+        tone={patient.missedFollowUp ? 'warning' : 'primary'}
+        title={joinDetails([t('care.title'), patient.carePlan && t('care.nextFollowUp')])}
         subtitle={
           patient.hasColleaguePlan
             ? t('care.editor.colleague.title')

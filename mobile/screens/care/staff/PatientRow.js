@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatLastReading } from './patientFormatters';
 import { Avatar } from '../../../components/Avatar';
 import { ListRow } from '../../../components/ListRow';
 import { Pill } from '../../../components/Pill';
@@ -11,6 +10,7 @@ import { getPatientStatus } from '../../../domain/carePlans';
 import { computeAgeYears } from '../../../domain/profiles';
 import { getLocalDay } from '../../../domain/time';
 import { formatDay } from '../../../locales/formatters';
+import { formatLastReading } from '../careFormatters';
 
 const URGENT_STATUS_TONES = { missed: 'danger', due: 'warning' };
 

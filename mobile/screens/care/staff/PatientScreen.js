@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { PatientCard } from './PatientCard';
 import { PatientFallback } from './PatientFallback';
-import { formatPatientAge } from './patientFormatters';
 import { EmptyState } from '../../../components/EmptyState';
 import { Header } from '../../../components/Header';
 import { LOG_VIEWS, LogTabs } from '../../../components/log/LogTabs';
@@ -11,14 +10,17 @@ import { useDaySelection } from '../../../components/log/useDaySelection';
 import { Screen } from '../../../components/Screen';
 import { ScrollBody } from '../../../components/ScrollBody';
 import { useNow } from '../../../components/useNow';
+import { computeAgeYears } from '../../../domain/profiles';
+import { getLocalDay } from '../../../domain/time';
 import { formatDay, joinDetails } from '../../../locales/formatters';
 import { LogSourceContext } from '../../../store/logHooks';
 import { usePatient } from '../../../store/usePatient';
 
 function PatientHeader({ patient, children }) {
   const { t } = useTranslation();
+  const today = getLocalDay(useNow());
   const subtitle = joinDetails([
-    formatPatientAge(t, patient, useNow()),
+    t('profiles.age', { count: computeAgeYears(patient.birthDate, today) }),
     t('care.patient.diagnosed', { date: formatDay(t, patient.diagnosisDate, 'full') }),
   ]);
   return (
