@@ -61,9 +61,7 @@ export class LogRepository {
   /** Returns up to `maxCount` queued entries and tombstones in `syncState` pending or failed. */
   listQueuedEntries(syncState, maxCount) {
     // Reads no day, so that an unreadable one cannot block sign-out.
-    return this.mutex.runExclusive(() =>
-      this.queue.findValues((entry) => entry.syncState === syncState, maxCount),
-    );
+    return this.mutex.runExclusive(() => this.writer.listQueuedEntries(syncState, maxCount));
   }
 
   /** Returns `{ cursor, lastSyncedAt }`. `lastSyncedAt` is null until a download has completed. */
@@ -171,6 +169,12 @@ export class LogRepository {
     });
   }
 
+  /** Ends a sync. Dequeuing rewrites the whole queue, so it is not done for each response. */
+  async dequeueSyncedEntries() {
+    await this.mutex.runExclusive(() => this.replayQueue());
+    this.onChange({ isLocalChange: false, hasEntryChanges: false });
+  }
+
   markEntriesFailed(entries, syncErrorCode) {
     const failedEntries = entries.map((entry) => markFailed(entry, syncErrorCode));
     return this.runWrite({}, () => this.writer.storeFailures(failedEntries));
@@ -189,7 +193,7 @@ export class LogRepository {
 
   runRead(readData) {
     return this.mutex.runExclusive(async () => {
-      if (this.needsReplay) this.needsReplay = !(await this.writer.replayQueue());
+      if (this.needsReplay) await this.replayQueue();
       return readData();
     });
   }
@@ -205,6 +209,10 @@ export class LogRepository {
     });
     this.onChange({ isLocalChange, hasEntryChanges });
     return result;
+  }
+
+  async replayQueue() {
+    this.needsReplay = !(await this.writer.replayQueue());
   }
 
   async readUndeletedEntries(days) {

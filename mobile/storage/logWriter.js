@@ -20,6 +20,15 @@ export class LogWriter {
   constructor(days, queue) {
     this.days = days;
     this.queue = queue;
+    // The sync status lists failures after every batch, which would otherwise read the whole queue.
+    this.mayHaveFailures = true;
+  }
+
+  async listQueuedEntries(syncState, maxCount) {
+    if (syncState === 'failed' && !this.mayHaveFailures) return [];
+    const entries = await this.queue.findValues((entry) => entry.syncState === syncState, maxCount);
+    if (syncState === 'failed') this.mayHaveFailures = entries.length > 0;
+    return entries;
   }
 
   /** Queues and returns `buildVersion(entry, storedEntry)` for each entry; null skips the entry. */
@@ -64,21 +73,23 @@ export class LogWriter {
     await this.days.commitWrites(dayWrites);
   }
 
-  /** Returns the error of a day that is unreadable and was left out, or null. */
+  /**
+   * Returns the error of a day that is unreadable and was left out, or null. The versions that
+   * `serverEntries` supersede stay in the queue until the next replay.
+   */
   storeServerEntries(serverEntries) {
     return storeOnReadableDays(serverEntries, async (batch) => {
-      const queuedEntries = await this.queue.readValues(getIds(batch));
-      const winningEntries = batch.filter(
-        (entry, index) => !queuedEntries[index] || isSupersededBy(queuedEntries[index], entry),
-      );
-      const storedVersions = await this.days.findStoredVersions(winningEntries);
+      const storedVersions = await this.days.findStoredVersions(batch);
+      const winningEntries = batch.filter((entry) => {
+        const stored = storedVersions.get(entry.id);
+        return !stored || stored.syncState === 'synced' || isSupersededBy(stored, entry);
+      });
       await this.days.commitWrites(await this.days.prepareWrites(winningEntries, storedVersions));
-      const queuedIds = new Set(getIds(queuedEntries.filter(Boolean)));
-      await this.queue.removeValues(getIds(winningEntries).filter((id) => queuedIds.has(id)));
     });
   }
 
   async storeFailures(failedEntries) {
+    if (failedEntries.length > 0) this.mayHaveFailures = true;
     const queuedEntries = await this.queue.readValues(getIds(failedEntries));
     // An entry that was edited during its upload stays pending.
     const uneditedEntries = failedEntries.filter(
@@ -90,10 +101,15 @@ export class LogWriter {
   /** Returns whether every queued entry has reached its day. */
   async replayQueue() {
     const queuedEntries = await this.queue.findValues(() => true);
-    const dayError = await storeOnReadableDays(queuedEntries, (batch) => this.replayEntries(batch));
+    const supersededIdLists = [];
+    const dayError = await storeOnReadableDays(queuedEntries, async (batch) => {
+      supersededIdLists.push(await this.replayEntries(batch));
+    });
+    await this.queue.removeValues(supersededIdLists.flat());
     return dayError === null;
   }
 
+  /** Writes those of `queuedEntries` that their day lacks, and returns the superseded ids. */
   async replayEntries(queuedEntries) {
     const storedVersions = await this.days.findStoredVersions(queuedEntries);
     const supersededIds = [];
@@ -107,6 +123,6 @@ export class LogWriter {
       }
     }
     await this.days.commitWrites(await this.days.prepareWrites(unwrittenEntries, storedVersions));
-    await this.queue.removeValues(supersededIds);
+    return supersededIds;
   }
 }

@@ -13,15 +13,14 @@ export class ShardedMap {
     return this.prefix + id.slice(0, 2);
   }
 
-  async readShards(ids) {
-    const keys = [...new Set(ids.map((id) => this.getShardKey(id)))];
+  async readShards(keys) {
     const shards = await this.storage.readValues(keys);
     return new Map(keys.map((key, index) => [key, shards[index] ?? {}]));
   }
 
   /** Returns the values in the order of `ids`, with undefined for a missing id. */
   async readValues(ids) {
-    const shards = await this.readShards(ids);
+    const shards = await this.readShards([...new Set(ids.map((id) => this.getShardKey(id)))]);
     return ids.map((id) => shards.get(this.getShardKey(id))[id]);
   }
 
@@ -45,25 +44,21 @@ export class ShardedMap {
     }
     const keyBatches = splitIntoBatches([...pairsByKey.keys()], SHARDS_PER_WRITE);
     for (const [batchIndex, keys] of keyBatches.entries()) {
-      const shards = await this.storage.readValues(keys);
-      await this.storage.writeValues(
-        keys.map((key, index) => {
-          const shard = shards[index] ?? {};
-          for (const [id, value] of pairsByKey.get(key)) shard[id] = value;
-          return [key, shard];
-        }),
-      );
+      const shards = await this.readShards(keys);
+      const emptyKeys = [];
+      for (const [key, shard] of shards) {
+        for (const [id, value] of pairsByKey.get(key)) shard[id] = value;
+        if (Object.values(shard).every((value) => value === undefined)) emptyKeys.push(key);
+      }
+      await this.storage.writeValues([...shards].filter(([key]) => !emptyKeys.includes(key)));
+      await this.storage.removeKeys(emptyKeys);
       onProgress?.((batchIndex + 1) / keyBatches.length);
     }
   }
 
-  async removeValues(ids) {
-    const shards = await this.readShards(ids);
-    for (const id of ids) delete shards.get(this.getShardKey(id))[id];
-    const emptyKeys = [...shards.keys()].filter((key) => Object.keys(shards.get(key)).length === 0);
-    for (const key of emptyKeys) shards.delete(key);
-    await this.storage.writeValues([...shards]);
-    await this.storage.removeKeys(emptyKeys);
+  removeValues(ids) {
+    // JSON omits a property whose value is undefined.
+    return this.writeValues(ids.map((id) => [id, undefined]));
   }
 
   removeAll() {

@@ -1,6 +1,12 @@
+import { splitByDays, splitIntoBatches } from '../domain/batches';
+
 export const MAX_BATCH_SIZE = 1000;
 const SYNC_TIMEOUT_MS = 60_000;
 const RETRYABLE_STATUSES = [401, 408, 429];
+
+function isAccessLost({ code }) {
+  return code === 'profile_not_found';
+}
 
 function isRefusal({ status }) {
   return status >= 400 && status < 500 && !RETRYABLE_STATUSES.includes(status);
@@ -10,10 +16,9 @@ function omitSyncState({ syncState, ...entry }) {
   return entry;
 }
 
-/** Exchanges one batch, and returns whether another exchange is needed. */
-async function syncBatch({ apiClient, clock, repository, profileId, signal }) {
+/** Exchanges one batch, and returns whether the server may have more changes. */
+async function syncBatch({ apiClient, clock, repository, profileId, signal }, pendingEntries) {
   const { cursor } = await repository.readSyncPosition();
-  const pendingEntries = await repository.listQueuedEntries('pending', MAX_BATCH_SIZE);
   /** @type {import('../api/schema').components['schemas']['SyncRequest']} */
   const body = { profileId, cursor, entries: pendingEntries.map(omitSyncState) };
   try {
@@ -21,20 +26,34 @@ async function syncBatch({ apiClient, clock, repository, profileId, signal }) {
     const response = await apiClient.sendRequest(request);
     await clock.applyServerTime(response.serverTime);
     await repository.applySyncResponse(body, response);
-    return response.hasMore || pendingEntries.length === MAX_BATCH_SIZE;
+    return response.hasMore;
   } catch (error) {
-    if (error.code === 'profile_not_found') {
-      await repository.removeSyncedData();
-      return false;
-    }
-    if (!isRefusal(error) || pendingEntries.length === 0) throw error;
+    if (isAccessLost(error) || !isRefusal(error) || pendingEntries.length === 0) throw error;
     await repository.markEntriesFailed(pendingEntries, error.code);
     return true;
   }
 }
 
+async function syncBatches(options) {
+  const { repository } = options;
+  // In the queue's own order, each batch of a large import would rewrite all of its days.
+  const pendingEntries = splitByDays(await repository.listQueuedEntries('pending')).flat();
+  const batches = splitIntoBatches(pendingEntries, MAX_BATCH_SIZE);
+  try {
+    let hasMore = true;
+    // The newest batch goes first, because caregivers are waiting for today's entries.
+    while (hasMore || batches.length > 0) hasMore = await syncBatch(options, batches.pop() ?? []);
+  } finally {
+    await repository.dequeueSyncedEntries();
+  }
+}
+
 /** Uploads one profile's pending entries and downloads its changes. Throws if a retry is due. */
 export async function syncLog(options) {
-  let hasMore = true;
-  while (hasMore) hasMore = await syncBatch(options);
+  try {
+    await syncBatches(options);
+  } catch (error) {
+    if (!isAccessLost(error)) throw error;
+    await options.repository.removeSyncedData();
+  }
 }
