@@ -31,9 +31,10 @@ export class ImportHistory {
     const summaries = await this.storage.readValues(
       await this.storage.listKeys(this.summaryPrefix),
     );
-    return summaries.sort(
-      (first, second) => Date.parse(second.importedAt) - Date.parse(first.importedAt),
-    );
+    // An import can be removed between listing the keys and reading them.
+    return summaries
+      .filter(Boolean)
+      .sort((first, second) => Date.parse(second.importedAt) - Date.parse(first.importedAt));
   }
 
   /** `entryLists` maps a list's name to its entries. The summary is written last. */
@@ -44,7 +45,15 @@ export class ImportHistory {
         await this.storage.writeValue(key, batch.map(encodeReference));
       }
     }
-    await this.storage.writeValue(this.summaryPrefix + summary.id, summary);
+    await this.writeSummary(summary);
+  }
+
+  writeSummary(summary) {
+    return this.storage.writeValue(this.summaryPrefix + summary.id, summary);
+  }
+
+  readSummary(importId) {
+    return this.storage.readValue(this.summaryPrefix + importId);
   }
 
   async listReferences(importId, listName) {

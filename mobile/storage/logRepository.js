@@ -93,10 +93,10 @@ export class LogRepository {
     return this.changeEntriesInBulk(entries, buildVersion, onProgress);
   }
 
-  /** Deletes and returns those of `entries` that are unchanged since importEntries saved them. */
-  deleteImportedEntries(entries, onProgress) {
+  /** Deletes and returns those of `entries` that have not been edited after `maxUpdatedAt`. */
+  deleteUneditedEntries(entries, { maxUpdatedAt = IMPORTED_UPDATED_AT, onProgress }) {
     const buildVersion = (_, stored) =>
-      stored?.updatedAt === IMPORTED_UPDATED_AT ? this.buildDeletionVersion(stored, true) : null;
+      stored?.updatedAt <= maxUpdatedAt ? this.buildDeletionVersion(stored, true) : null;
     return this.changeEntriesInBulk(entries, buildVersion, onProgress);
   }
 
@@ -124,14 +124,16 @@ export class LogRepository {
     return updatedEntry;
   }
 
-  deleteEntries(entries, onProgress) {
-    const buildVersion = (_, stored) => this.buildDeletionVersion(stored, true);
-    return this.changeEntriesInBulk(entries, buildVersion, onProgress);
+  deleteEntries(entries) {
+    return this.changeEntriesInBulk(entries, (_, stored) =>
+      this.buildDeletionVersion(stored, true),
+    );
   }
 
-  restoreEntries(entries, onProgress) {
-    const buildVersion = (_, stored) => this.buildDeletionVersion(stored, false);
-    return this.changeEntriesInBulk(entries, buildVersion, onProgress);
+  restoreEntries(entries) {
+    return this.changeEntriesInBulk(entries, (_, stored) =>
+      this.buildDeletionVersion(stored, false),
+    );
   }
 
   retryFailedEntries(entries) {

@@ -195,3 +195,13 @@ describe('importEntries', () => {
     expect(await newClient.listEntries()).toEqual([]);
   });
 });
+
+test("a rejection does not replace the server's newer version", async () => {
+  const { client, entry } = await createClientWithEntry();
+  const results = [{ id: entry.id, status: 'rejected', code: 'read_only_access' }];
+  const changes = [{ ...entry, glucoseMmol: 9, updatedAt: '2999-01-01T00:00:00.000Z' }];
+
+  await client.repository.applySyncResponse({ cursor: 0, entries: [entry] }, { results, changes });
+
+  expect(await client.listEntries()).toMatchObject([{ glucoseMmol: 9, syncState: 'synced' }]);
+});

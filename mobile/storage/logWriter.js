@@ -2,7 +2,6 @@ import { storeOnReadableDays } from './readableDays';
 import { isSupersededBy, markPending } from './syncResolution';
 import { splitByDays } from '../domain/batches';
 
-const getIds = (entries) => entries.map(({ id }) => id);
 const getIdPairs = (entries) => entries.map((entry) => [entry.id, entry]);
 
 function buildVersions(entries, storedVersions, buildVersion) {
@@ -90,12 +89,13 @@ export class LogWriter {
 
   async storeFailures(failedEntries) {
     if (failedEntries.length > 0) this.mayHaveFailures = true;
-    const queuedEntries = await this.queue.readValues(getIds(failedEntries));
-    // An entry that was edited during its upload stays pending.
-    const uneditedEntries = failedEntries.filter(
-      (entry, index) => queuedEntries[index]?.updatedAt === entry.updatedAt,
-    );
-    await this.enqueueEntries(uneditedEntries, await this.days.findStoredVersions(uneditedEntries));
+    const storedVersions = await this.days.findStoredVersions(failedEntries);
+    // An entry that was edited or superseded during its upload keeps that newer version.
+    const unchangedEntries = failedEntries.filter(({ id, updatedAt }) => {
+      const stored = storedVersions.get(id);
+      return stored?.updatedAt === updatedAt && stored.syncState === 'pending';
+    });
+    await this.enqueueEntries(unchangedEntries, storedVersions);
   }
 
   /** Returns whether every queued entry has reached its day. */

@@ -38,11 +38,12 @@ async function syncBatches(options) {
   const { repository } = options;
   // In the queue's own order, each batch of a large import would rewrite all of its days.
   const pendingEntries = splitByDays(await repository.listQueuedEntries('pending')).flat();
-  const batches = splitIntoBatches(pendingEntries, MAX_BATCH_SIZE);
+  // Newest first, because caregivers are waiting for today's entries.
+  const batches = splitIntoBatches(pendingEntries.reverse(), MAX_BATCH_SIZE);
   try {
     let hasMore = true;
-    // The newest batch goes first, because caregivers are waiting for today's entries.
-    while (hasMore || batches.length > 0) hasMore = await syncBatch(options, batches.pop() ?? []);
+    for (const batch of batches) hasMore = await syncBatch(options, batch);
+    while (hasMore) hasMore = await syncBatch(options, []);
   } finally {
     await repository.dequeueSyncedEntries();
   }

@@ -117,7 +117,7 @@ test('revoked access removes synced entries and keeps unsynced ones', async () =
   expect(await client.listEntries()).toMatchObject([{ glucoseMmol: 9 }]);
 });
 
-test('an interrupted upload keeps only the older, unsent batch pending', async () => {
+test('an interrupted upload keeps only its oldest, unsent entry pending', async () => {
   const { apiClient, repository, syncLog } = createTestClient();
   const oldEntries = Array.from({ length: 1000 }, () => buildEntry({ readingKind: 'sensor' }));
   await repository.importEntries([...oldEntries, buildEntry({ time: '2026-01-06T08:00:00.000Z' })]);
@@ -129,5 +129,5 @@ test('an interrupted upload keeps only the older, unsent batch pending', async (
 
   await syncLog().catch(() => {});
 
-  expect((await repository.listQueuedEntries('pending')).length).toBe(1000);
+  expect(await repository.listQueuedEntries('pending')).toMatchObject([{ readingKind: 'sensor' }]);
 });

@@ -7,6 +7,8 @@ import { MAX_FUTURE_OFFSET_MS } from '../limits';
 import { MINUTE_MS } from '../time';
 
 const RECORDS_PER_STEP = 250;
+// Grouping takes about this share of the time, and hashing ids the rest.
+const GROUPING_SHARE = 0.15;
 const MAX_QUOTED_LENGTH = 40;
 const EARLIEST_TIME_MS = Date.UTC(1971, 0);
 
@@ -39,7 +41,7 @@ function* groupIntoSeries(records, { dateOrder, timeZone, insulinKinds, nowMs },
   const offsetResolver = new OffsetResolver(timeZone);
   const seriesByKey = new Map();
   for (const [index, record] of records.entries()) {
-    if (index % RECORDS_PER_STEP === 0) yield 0;
+    if (index % RECORDS_PER_STEP === 0) yield (GROUPING_SHARE * index) / records.length;
     const { serial, sequence, utcOffsetMinutes, measurement } = record;
     const day = record.date?.[dateOrder];
     if (!day) {
@@ -109,7 +111,9 @@ function* buildDeviceEntries(records, options, skippedRows) {
     const deviceId = createDeviceId({ profileId, vendor, serial: series[0].serial });
     for (const entry of generateSeriesEntries(series, deviceId)) {
       entries.push(entry);
-      if (entries.length % RECORDS_PER_STEP === 0) yield entries.length / records.length;
+      if (entries.length % RECORDS_PER_STEP === 0) {
+        yield GROUPING_SHARE + ((1 - GROUPING_SHARE) * entries.length) / records.length;
+      }
     }
   }
   return entries;

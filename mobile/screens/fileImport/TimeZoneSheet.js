@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { formatUtcOffset, formatZoneCity } from './importFormatters';
+import { CITIES_KEY, formatUtcOffset, formatZoneCity } from './importFormatters';
 import { SheetList } from './SheetList';
 import { BottomSheet } from '../../components/BottomSheet';
 import { EmptyState } from '../../components/EmptyState';
@@ -14,17 +14,20 @@ import { SPACING } from '../../constants/theme';
 import { listTimeZones } from '../../domain/import/timeZones';
 import { joinDetails } from '../../locales/formatters';
 
+/** Lists the selected zone, then the major cities that have a translation, then the rest. */
+function listOptions(t, selectedZone) {
+  const zones = listTimeZones();
+  const majorZones = Object.keys(t(CITIES_KEY, { returnObjects: true })).map((city) =>
+    zones.find((zone) => zone.endsWith(`/${city}`)),
+  );
+  const orderedZones = [...new Set([selectedZone, ...majorZones, ...zones])];
+  return orderedZones.map((id) => ({ id, city: formatZoneCity(t, id) }));
+}
+
 function TimeZoneSearch({ timeZone: selectedZone, onPick }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const options = useMemo(
-    () =>
-      [...new Set([selectedZone, ...listTimeZones()])].map((id) => ({
-        id,
-        city: formatZoneCity(t, id),
-      })),
-    [selectedZone, t],
-  );
+  const options = useMemo(() => listOptions(t, selectedZone), [selectedZone, t]);
   const searchText = query.trim().toLowerCase();
 
   const renderRow = ({ id, city }) => (

@@ -1,6 +1,7 @@
 import { getUtcOffsetMinutes } from '../../domain/import/timeZones';
 import { formatDay } from '../../locales/formatters';
 
+export const CITIES_KEY = 'fileImport.timeZone.cities';
 export const FORMAT_ICONS = {
   clarity: 'pulse',
   libreView: 'radio-button-on',
@@ -25,5 +26,5 @@ export function formatUtcOffset(timeZone) {
 export function formatZoneCity(t, timeZone) {
   if (/^(Etc\/|UTC)/.test(timeZone)) return null;
   const city = timeZone.split('/').at(-1);
-  return t(`fileImport.timeZone.cities.${city}`, { defaultValue: city.replaceAll('_', ' ') });
+  return t(`${CITIES_KEY}.${city}`, { defaultValue: city.replaceAll('_', ' ') });
 }
