@@ -15,7 +15,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
 import { useToast } from '../../components/toast';
 import { canEditLog } from '../../domain/profiles';
-import { formatInstant, joinDetails } from '../../locales/formatters';
+import { formatInstant } from '../../locales/formatters';
 import { useImportActions, useImportList } from '../../store/fileImportHooks';
 
 function ImportRow({ summary, onRemove }) {
@@ -37,10 +37,10 @@ function ImportRow({ summary, onRemove }) {
       trailing={removeButton}
     >
       <Text variant="caption" color="textMuted">
-        {joinDetails([
-          t('fileImport.entryCount', { count: entryCount }),
-          t('fileImport.history.importedAt', { time: formatInstant(t, importedAt, 'short') }),
-        ])}
+        {t('fileImport.entryCount', { count: entryCount })}
+      </Text>
+      <Text variant="caption" color="textMuted">
+        {t('fileImport.history.importedAt', { time: formatInstant(t, importedAt) })}
       </Text>
     </ListRow>
   );
@@ -49,12 +49,13 @@ function ImportRow({ summary, onRemove }) {
 export function ImportList({ profile }) {
   const { t } = useTranslation();
   const { confirmAction } = useDialogs();
-  const { showSuccess } = useToast();
+  const { showSuccess, hideToast } = useToast();
   const importsQuery = useImportList(profile.id);
   const { removeImport } = useImportActions(profile.id);
   const [removalProgress, setRemovalProgress] = useState(null);
 
   const [handleRemove, removalState] = useSubmit(async ({ id, fileName }) => {
+    hideToast();
     const isConfirmed = await confirmAction({
       title: t('fileImport.history.confirmTitle'),
       message: t('fileImport.history.confirmMessage', { fileName, name: profile.name }),
