@@ -1,7 +1,25 @@
-import { allowRequests, getButton, getRadio, getText, openTab, refuseRequests, saveScreenshot, signIn, stallRequests } from '../support/actions';
+import {
+  allowRequests,
+  getButton,
+  getRadio,
+  getText,
+  openTab,
+  refuseRequests,
+  saveScreenshot,
+  signIn,
+  stallRequests,
+} from '../support/actions';
 import { createPatientAccount } from '../support/api';
 import {
-  buildRecentReadings, closeConsultation, createConsultation, createDoctorAccount, fillQuestion, getAcceptButton, getComposer, openConsultationList, sendChatMessage,
+  buildRecentReadings,
+  closeConsultation,
+  createConsultation,
+  createDoctorAccount,
+  fillQuestion,
+  getAcceptButton,
+  getComposer,
+  openConsultationList,
+  sendChatMessage,
 } from '../support/consultationActions';
 import { expect, t, test } from '../support/fixtures';
 import { createCaregiverAccount, getRow } from '../support/profileActions';

@@ -13,7 +13,9 @@ export function createDoctorAccount() {
 /** Builds a reading every half hour for almost three days. */
 export function buildRecentReadings() {
   return Array.from({ length: 140 }, (_, index) => {
-    const glucoseMmol = Number((7.4 + 2.6 * Math.sin(index / 2.5) + 1.2 * Math.sin(index / 7.6)).toFixed(1));
+    const glucoseMmol = Number(
+      (7.4 + 2.6 * Math.sin(index / 2.5) + 1.2 * Math.sin(index / 7.6)).toFixed(1),
+    );
     return buildEntry({ minutesAgo: 10 + index * 30, glucoseMmol, readingKind: 'sensor' });
   });
 }

@@ -1,9 +1,28 @@
 import { randomUUID } from 'node:crypto';
 
-import { allowRequests, getButton, getRadio, getText, openTab, refuseRequests, signIn, stallRequests } from '../support/actions';
+import {
+  allowRequests,
+  getButton,
+  getRadio,
+  getText,
+  openTab,
+  refuseRequests,
+  signIn,
+  stallRequests,
+} from '../support/actions';
 import { createPatientAccount } from '../support/api';
 import {
-  acceptConsultation, buildRecentReadings, closeConsultation, createConsultation, createDoctorAccount, fillQuestion, getAcceptButton, getComposer, openConsultationList, postMessage, sendChatMessage,
+  acceptConsultation,
+  buildRecentReadings,
+  closeConsultation,
+  createConsultation,
+  createDoctorAccount,
+  fillQuestion,
+  getAcceptButton,
+  getComposer,
+  openConsultationList,
+  postMessage,
+  sendChatMessage,
 } from '../support/consultationActions';
 import { addEntry } from '../support/entryActions';
 import { expect, t, test } from '../support/fixtures';
@@ -24,7 +43,10 @@ async function openAssignedChat(page) {
   return { consultation, doctor };
 }
 
-test('acceptance 8: staff accept a question, answer in real time, and are rated after close', async ({ page, openDevice }) => {
+test('acceptance 8: staff accept a question, answer in real time, and are rated after close', async ({
+  page,
+  openDevice,
+}) => {
   const subject = createSubject();
   const patient = await createPatientAccount({ entries: buildRecentReadings() });
   const staffPage = await openDevice();
@@ -57,7 +79,9 @@ test('acceptance 8: staff accept a question, answer in real time, and are rated 
   await expect(getText(page, t('consultations.rating.saved'))).toBeVisible();
 });
 
-test('a message that was sent while the phone was offline arrives on reconnect', async ({ page }) => {
+test('a message that was sent while the phone was offline arrives on reconnect', async ({
+  page,
+}) => {
   const { consultation, doctor } = await openAssignedChat(page);
   await page.context().setOffline(true);
   await expect(getText(page, t('common.offline'))).toBeVisible();
@@ -97,7 +121,9 @@ test('the attachment includes a reading that had not synced yet', async ({ page 
   await expect(getText(page, t('consultations.attachment.title'))).toBeVisible();
 });
 
-test('the second staff member to accept is told that a colleague has the question', async ({ page }) => {
+test('the second staff member to accept is told that a colleague has the question', async ({
+  page,
+}) => {
   const consultation = await createConsultation(await createPatientAccount(), createSubject());
   await signIn(page, (await createDoctorAccount()).user.phone);
   await openTab(page, 'Staff');
