@@ -55,9 +55,9 @@ test('a consultation from both sides', async ({ page, openDevice }) => {
   await captureWhenVisible(staffPage, t('consultations.queue.escalated'), 'queue');
   await getAcceptButton(staffPage, SUBJECT).click();
   await sendChatMessage(staffPage, ANSWER);
-  await captureWhenVisible(staffPage, ANSWER, 'chat-staff');
-
   await expect(getText(page, ANSWER)).toBeVisible();
+  await saveScreenshot(staffPage, 'consultations-chat-staff');
+
   await sendChatMessage(page, 'At four. She has an apple on the way.');
   await getComposer(staffPage).pressSequentially('Let us', { delay: 500 });
   await captureWhenVisible(page, t('consultations.chat.typing'), 'chat');

@@ -121,6 +121,16 @@ test('the attachment includes a reading that had not synced yet', async ({ page 
   await expect(getText(page, t('consultations.attachment.title'))).toBeVisible();
 });
 
+test('the staff side of a chat opens the care plan editor', async ({ page }) => {
+  const consultation = await createConsultation(await createPatientAccount(), createSubject());
+  await signIn(page, (await createDoctorAccount()).user.phone);
+  await getAcceptButton(page, consultation.subject).click();
+
+  await getButton(page, t('consultations.chat.carePlan')).click();
+
+  await expect(getButton(page, t('START_KEY'))).toBeVisible();
+});
+
 test('the second staff member to accept is told that a colleague has the question', async ({
   page,
 }) => {

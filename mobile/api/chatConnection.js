@@ -33,7 +33,7 @@ function refetchChat() {
 }
 
 /**
- * Keeps the cached consultation and its messages current while the app is in the foreground.
+ * Keeps the cached consultation and its messages current.
  * Returns `{ sendTypingEvent, disconnect }`.
  */
 export function connectChat(consultationId, { onConnectionChange, onEvent }) {
@@ -61,17 +61,11 @@ export function connectChat(consultationId, { onConnectionChange, onEvent }) {
       onDisconnect: () => handleConnectionChange(false),
       onEvent: handleEvent,
     });
-    const removeForegroundListener = services.appState.addForegroundListener((isForeground) =>
-      isForeground ? socket.connect() : socket.disconnect(),
-    );
     socket.connect();
 
     return {
       sendTypingEvent: () => socket.sendEvent({ type: 'typing' }),
-      disconnect() {
-        removeForegroundListener();
-        socket.disconnect();
-      },
+      disconnect: () => socket.disconnect(),
     };
   };
 }

@@ -44,9 +44,11 @@ export class ReconnectingSocket {
     this.attemptId += 1;
     this.isOpen = false;
     clearTimeout(this.timeoutId);
-    if (!this.socket) return;
-    Object.assign(this.socket, { onopen: null, onmessage: null, onclose: null });
-    this.socket.close();
+    const { socket } = this;
+    if (!socket) return;
+    // Android ignores close() during the handshake, so the socket may still open.
+    Object.assign(socket, { onopen: () => socket.close(), onmessage: null, onclose: null });
+    socket.close();
     this.socket = null;
   }
 

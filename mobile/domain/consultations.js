@@ -1,6 +1,6 @@
 export const MAX_SUBJECT_LENGTH = 80;
 export const MAX_MESSAGE_LENGTH = 2000;
-export const ATTACHED_DAY_COUNTS = [1, 3, 7, 14];
+export const ATTACHED_DAY_COUNTS = [3, 7, 14];
 
 export function getLastMessageId(messages = []) {
   return messages.at(-1)?.id ?? 0;

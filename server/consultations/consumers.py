@@ -1,12 +1,13 @@
 import json
 import time
-from typing import Any
+from typing import Any, cast
 
 from channels.db import database_sync_to_async
 from channels.generic.websocket import AsyncJsonWebsocketConsumer
 from rest_framework.exceptions import AuthenticationFailed
 from rest_framework_simplejwt.authentication import JWTAuthentication
 
+from accounts.models import User
 from consultations.access import get_accessible_consultations
 from consultations.models import Consultation
 
@@ -29,7 +30,7 @@ def parse_event_type(frame: str | None) -> str | None:
 
 
 class ChatConsumer(AsyncJsonWebsocketConsumer):
-    """One participant's socket. The token and the access are rechecked before each event."""
+    """One participant's socket. Each loss of access causes a status event, which ends it."""
 
     async def connect(self) -> None:
         self.is_closing = False
@@ -52,29 +53,39 @@ class ChatConsumer(AsyncJsonWebsocketConsumer):
         if time.monotonic() - previous_time < MIN_CLIENT_EVENT_INTERVAL_SECONDS:
             return
         self.client_event_times[event_type] = time.monotonic()
-        consultation = await self.require_access()
-        if consultation is None:
-            return
         if event_type == "ping":
-            await self.send_pong(consultation)
-        else:
+            await self.send_pong()
+        elif await self.require_valid_token():
             envelope = {"type": "forward.typing", "user_id": self.user_id}
             await self.channel_layer.group_send(self.channel_id, envelope)
 
-    async def send_pong(self, consultation: Consultation) -> None:
+    async def send_pong(self) -> None:
         """Includes the chat's state, from which the client detects a lost broadcast."""
-        state = {"lastMessageId": consultation.last_message_id, "status": consultation.status}
-        await self.send_json({"type": "pong", **state})
+        if consultation := await self.require_access():
+            state = {"lastMessageId": consultation.last_message_id, "status": consultation.status}
+            await self.send_json({"type": "pong", **state})
 
-    async def forward_event(self, envelope: dict[str, Any]) -> None:
+    async def forward_status(self, envelope: dict[str, Any]) -> None:
         if await self.require_access():
-            await self.send_json(envelope["event"])
-            if envelope["event"]["type"] == "closed":
+            await self.send_json({"type": envelope["event_type"]})
+            if envelope["event_type"] == "closed":
                 await self.end_connection()
 
+    async def forward_message(self, envelope: dict[str, Any]) -> None:
+        if self.user_id not in envelope["reader_ids"]:
+            await self.end_connection(ACCESS_ENDED_CLOSE_CODE)
+        elif await self.require_valid_token():
+            await self.send_json({"type": "message", "message": envelope["message"]})
+
     async def forward_typing(self, envelope: dict[str, Any]) -> None:
-        if envelope["user_id"] != self.user_id and await self.require_access():
+        if envelope["user_id"] != self.user_id and await self.require_valid_token():
             await self.send_json({"type": "typing"})
+
+    async def require_valid_token(self) -> bool:
+        """Ends the connection if its token has expired. Returns whether it is still open."""
+        if time.time() >= self.token_expiry_timestamp:
+            await self.end_connection(ACCESS_ENDED_CLOSE_CODE)
+        return not self.is_closing
 
     async def require_access(self) -> Consultation | None:
         """Returns the consultation, or ends the connection and returns None."""
@@ -94,9 +105,10 @@ class ChatConsumer(AsyncJsonWebsocketConsumer):
         header = dict(self.scope["headers"]).get(b"authorization", b"")
         try:
             token = authentication.get_validated_token(authentication.get_raw_token(header) or b"")
-            user = authentication.get_user(token)
+            user = cast(User, authentication.get_user(token))
         except AuthenticationFailed:
             return None
         self.user_id = str(user.id)
+        self.token_expiry_timestamp = token["exp"]
         consultation_id = self.scope["url_route"]["kwargs"]["consultation_id"]
         return get_accessible_consultations(user).filter(id=consultation_id).first()

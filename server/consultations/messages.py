@@ -4,10 +4,9 @@ from django.db import transaction
 
 from accounts.models import User
 from consultations.access import get_accessible_consultations
-from consultations.events import broadcast_event
+from consultations.events import broadcast_message
 from consultations.models import Consultation, Message
 from consultations.participants import count_unread_messages, get_read_field_name
-from consultations.serializers import MessageSerializer
 from consultations.services import lock_consultation
 from consultations.tasks import notify_unread_message
 from core.errors import ConflictError
@@ -39,7 +38,7 @@ def send_message(*, consultation_id: UUID, sender: User, client_id: UUID, text: 
     consultation.last_message_id = message.id
     consultation.last_activity_at = message.created_at
     consultation.save()
-    broadcast_event(consultation, "message", message=MessageSerializer(message).data)
+    broadcast_message(message)
     schedule_notification(message)
     return message
 

@@ -11,7 +11,7 @@ from rest_framework.exceptions import PermissionDenied
 from accounts.models import User
 from consultations.access import get_accessible_consultations, get_owned_consultations
 from consultations.attachments import attach_recent_glucose
-from consultations.events import broadcast_event
+from consultations.events import broadcast_status_event
 from consultations.models import Consultation
 from consultations.participants import get_other_participant, notify_participant
 from core.errors import ConflictError
@@ -74,7 +74,7 @@ def accept_consultation(*, consultation_id: UUID, staff_user: User) -> Consultat
         user=staff_user, role=ProfileAccessGrant.Role.CARE_TEAM
     )
     save_status(consultation, Status.ASSIGNED)
-    broadcast_event(consultation, "assigned")
+    broadcast_status_event(consultation, "assigned")
     notify_participant(consultation, consultation.profile.owner_user, "consultationAssigned")
     return consultation
 
@@ -103,7 +103,7 @@ def requeue_assigned_consultations(*, staff_user: User) -> None:
         consultation.staff_read_message_id = 0
         consultation.escalated_at = None
         save_status(consultation, Status.OPEN)
-        broadcast_event(consultation, "assigned")
+        broadcast_status_event(consultation, "assigned")
 
 
 @transaction.atomic
@@ -121,7 +121,7 @@ def rate_consultation(*, consultation_id: UUID, user: User, rating: int) -> Cons
 def close_locked_consultation(consultation: Consultation, user: User) -> None:
     revoke_grant(consultation)
     save_status(consultation, Status.CLOSED)
-    broadcast_event(consultation, "closed")
+    broadcast_status_event(consultation, "closed")
     recipient = get_other_participant(consultation, user)
     notify_participant(consultation, recipient, "consultationClosed")
 

@@ -5,7 +5,7 @@ from django.dispatch import receiver
 
 from accounts.models import User
 from accounts.signals import account_deletion_requested, staff_verification_revoked
-from consultations.events import broadcast_event
+from consultations.events import broadcast_status_event
 from consultations.models import Consultation
 from consultations.services import close_owned_consultations, requeue_assigned_consultations
 
@@ -23,4 +23,4 @@ def close_consultations_of_owner(user: User, **kwargs: Any) -> None:
 @receiver(post_delete, sender=Consultation)
 def disconnect_sockets(instance: Consultation, **kwargs: Any) -> None:
     if instance.status != Consultation.Status.CLOSED:
-        broadcast_event(instance, "closed")
+        broadcast_status_event(instance, "closed")

@@ -33,10 +33,12 @@ function CloseConsultationButton({ consultation }) {
 
   if (consultation.status === 'closed') return null;
   return (
-    <HeaderButton
-      icon="checkmark-done"
-      label={t('consultations.close.action')}
-      disabled={isLoading}
+    <Button
+      isCompact
+      variant="tinted"
+      label={t('consultations.close.button')}
+      aria-label={t('consultations.close.action')}
+      isLoading={isLoading}
       onPress={handlePress}
     />
   );

@@ -8,6 +8,7 @@ import { Composer } from './Composer';
 import { MessageList } from './MessageList';
 import { RatingBar } from './RatingBar';
 import { useChatConnection } from './useChatConnection';
+import { useIsForeground } from './useIsForeground';
 import { useOutbox } from './useOutbox';
 import {
   useGetConsultationQuery,
@@ -22,20 +23,21 @@ import { ScrollBody } from '../../../components/ScrollBody';
 import { getLastMessageId } from '../../../domain/consultations';
 import { selectUserId } from '../../../store/sessionSlice';
 
-function useReadPosition(consultationId, messageId) {
-  const isFocused = useIsFocused();
+function useReadPosition(consultationId, messageId, isVisible) {
   const [markMessagesRead] = useMarkMessagesReadMutation();
   useEffect(() => {
-    if (isFocused) markMessagesRead({ consultationId, messageId });
-  }, [consultationId, isFocused, markMessagesRead, messageId]);
+    if (isVisible) markMessagesRead({ consultationId, messageId });
+  }, [consultationId, isVisible, markMessagesRead, messageId]);
 }
 
 function Chat({ consultation, messages }) {
   const isStaffView = useSelector(selectUserId) === consultation.staffUser?.id;
   const isClosed = consultation.status === 'closed';
-  const connection = useChatConnection(consultation.id, !isClosed);
+  const isForeground = useIsForeground();
+  const isVisible = useIsFocused() && isForeground;
+  const connection = useChatConnection(consultation.id, isVisible && !isClosed);
   const outbox = useOutbox(consultation.id, messages);
-  useReadPosition(consultation.id, getLastMessageId(messages));
+  useReadPosition(consultation.id, getLastMessageId(messages), isVisible);
 
   const ChatHeader = isStaffView ? StaffChatHeader : OwnerChatHeader;
   const canRate = !isStaffView && consultation.staffUser !== null;
