@@ -93,7 +93,7 @@ test('a message that was sent while the phone was offline arrives on reconnect',
 });
 
 test('an unsent message can be sent after an app restart', async ({ page }) => {
-  const { consultation } = await openAssignedChat(page);
+  await openAssignedChat(page);
   await page.context().setOffline(true);
   await sendChatMessage(page, 'She swims at four.');
   await expect(getText(page, t('consultations.chat.failed'))).toBeVisible();
@@ -128,7 +128,7 @@ test('the staff side of a chat opens the care plan editor', async ({ page }) => 
 
   await getButton(page, t('consultations.chat.carePlan')).click();
 
-  await expect(getButton(page, t('START_KEY'))).toBeVisible();
+  await expect(getButton(page, t('care.editor.start'))).toBeVisible();
 });
 
 test('the second staff member to accept is told that a colleague has the question', async ({
