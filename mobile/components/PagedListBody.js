@@ -11,7 +11,9 @@ function NextPageFooter({ query }) {
   const { colors } = useTheme();
   if (query.isFetchingNextPage) return <ActivityIndicator color={colors.primary} />;
   if (!query.hasNextPage) return null;
-  return <Button variant="plain" label={t('common.loadMore')} onPress={query.fetchNextPage} />;
+  return (
+    <Button variant="plain" label={t('common.loadMore')} onPress={() => query.fetchNextPage()} />
+  );
 }
 
 /** A ListBody over an RTK infinite query, with its loading, error, empty and next-page states. */
@@ -23,7 +25,7 @@ export function PagedListBody({ query, emptyState, skeleton, ...props }) {
   return (
     <ListBody
       data={query.currentData?.pages.flatMap((page) => page.results)}
-      onRefresh={query.refetch}
+      onRefresh={() => query.refetch({ refetchCachedPages: false }).unwrap()}
       onEndReached={handleEndReached}
       ListEmptyComponent={
         <QueryState query={query} skeleton={skeleton}>
