@@ -34,7 +34,7 @@ test('community feed', async ({ page }) => {
   await getButton(page, t('community.filters.role')).click();
   await saveScreenshot(page, 'community-role-filter');
   await getRadio(page, t('community.roles.experienced')).click();
-  await expect(getCard(page, 'camping').locator('img')).toBeVisible();
+  await expect(getCard(page, 'half marathon').locator('img')).toHaveCount(2);
   await saveScreenshot(page, 'community-filtered');
   await getRadio(page, t('community.topics.food')).click();
   await expect(getText(page, t('community.empty.filtered'))).toBeVisible();
@@ -58,6 +58,9 @@ test('community post', async ({ page }) => {
   await getButton(page, t('community.images.position', { number: 2, total: 3 })).click();
   await getButton(page, t('community.images.next')).click();
   await expect(getButton(page, t('community.images.next'))).toBeDisabled();
+  await expect(
+    page.getByAltText(t('community.images.position', { number: 3, total: 3 })),
+  ).toBeVisible();
   await saveScreenshot(page, 'community-viewer');
   await getButton(page, t('common.close')).click();
 
@@ -130,6 +133,7 @@ test('community profile and blocked members', async ({ page }) => {
   await confirmDialog(page, t('community.actions.block.confirm'));
   await getButton(page, t('community.profile.title')).click();
   await expect(getText(page, t('community.empty.title'))).toBeVisible();
+  await expect(page.getByRole('status')).toHaveCount(0);
   await saveScreenshot(page, 'community-profile');
   await getButton(page, t('community.guidelines.title')).click();
   await saveScreenshot(page, 'community-guidelines');

@@ -5,6 +5,7 @@ from django.shortcuts import get_object_or_404
 
 from accounts.models import User
 from community.contact_details import find_contact_kind
+from community.display_names import validate_display_name
 from community.images import attach_images
 from community.models import Comment, ContactKind, MemberBlock, Post
 from community.queries import CommunityQueries
@@ -15,13 +16,6 @@ COMMENT_ERROR_CODES = {
     ContactKind.PHONE_NUMBER: "comment_has_phone_number",
     ContactKind.LINK: "comment_has_link",
 }
-
-
-def validate_display_name(user: User) -> None:
-    if not user.display_name:
-        raise ApiError("display_name_required", "displayName must be set to post or comment")
-    if find_contact_kind(user.display_name):
-        raise ApiError("display_name_has_contact", "displayName has a phone number or a link")
 
 
 def lock_post(*, user: User, post_id: UUID) -> Post:

@@ -7,6 +7,7 @@ from community.models import Post
 from community.tests.factories import PostFactory
 from community.tests.helpers import list_feed, send_post
 from core.tests.helpers import create_client
+from profiles.tests.factories import ProfileFactory
 
 
 def test_other_members_see_a_new_post():
@@ -59,6 +60,24 @@ def test_invalid_field_is_refused(fields, expected_errors):
 )
 def test_posting_needs_a_usable_display_name(display_name, expected_code):
     assert send_post(UserFactory(display_name=display_name)).json()["code"] == expected_code
+
+
+@pytest.mark.parametrize(
+    ("display_name", "profile_name", "is_guardian", "expected_status"),
+    [
+        ("Leo's mum", "Leo", True, 400),
+        ("小明妈妈", "小明", True, 400),
+        ("Leonie", "Leo", True, 201),
+        ("Leo", "Leo", False, 201),
+    ],
+)
+def test_display_name_must_not_name_a_dependant(
+    display_name, profile_name, is_guardian, expected_status
+):
+    user = UserFactory(display_name=display_name)
+    ProfileFactory(owner_user=user, name=profile_name, is_guardian=is_guardian)
+
+    assert send_post(user).status_code == expected_status
 
 
 def test_eleventh_post_in_an_hour_is_throttled():

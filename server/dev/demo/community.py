@@ -17,7 +17,7 @@ COMMENT_INTERVAL = timedelta(minutes=25)
 def create_member(phone: str, display_name: str, community_tag: str) -> User:
     member = User.objects.create(phone=phone, display_name=display_name)
     member.profiles.create(
-        name="Demo",
+        name="Alex",
         birth_date="2005-06-01",
         diagnosis_date="2015-06-01",
         sex="other",

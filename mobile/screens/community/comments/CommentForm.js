@@ -17,6 +17,7 @@ import { SPACING } from '../../../constants/theme';
 import { computeSubmissionId, MAX_COMMENT_LENGTH } from '../../../domain/community';
 import { useServices } from '../../../store/dependencies';
 import { CharacterCount, createCountedTextSchema } from '../CharacterCount';
+import { IdentityRow } from '../members/IdentityRow';
 import { useDisplayNamePrompt } from '../members/useDisplayNamePrompt';
 
 /** A Screen footer that sends a comment. `ref.current.focus()` focuses its field. */
@@ -52,6 +53,7 @@ export function CommentForm({ ref, postId, onSent }) {
   return (
     <>
       <ErrorNotice error={submitError} />
+      {submitError?.code?.startsWith('display_name_') && <IdentityRow />}
       <Field error={error?.message}>
         <InputFrame hasError={Boolean(error)} style={styles.frame}>
           <Input

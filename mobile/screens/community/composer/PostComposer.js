@@ -130,6 +130,9 @@ export function PostComposer({ initialDraft, updateDraft }) {
             />
             <CharacterCount text={text} maxLength={MAX_POST_LENGTH} />
           </Column>
+        </Card>
+        <PhotosCard photos={photos} disabled={isSubmitting} />
+        <Card>
           <ChoiceField
             control={control}
             name="topic"
@@ -137,7 +140,6 @@ export function PostComposer({ initialDraft, updateDraft }) {
             options={listTopicOptions(t)}
           />
         </Card>
-        <PhotosCard photos={photos} disabled={isSubmitting} />
         <Notice icon="shield-checkmark" message={t('community.composer.notice')} />
       </ScrollBody>
       {namePrompt}

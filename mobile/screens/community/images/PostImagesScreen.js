@@ -15,11 +15,12 @@ import { DARK_COLORS } from '../../../constants/colors';
 import { RADIUS, SPACING } from '../../../constants/theme';
 
 /** The full image, over its cached thumbnail. */
-function ImagePage({ image, label, width }) {
+function ImagePage({ image, label }) {
   const { t } = useTranslation();
+  const { width, height } = useWindowDimensions();
   const [hasFailed, setHasFailed] = useState(false);
   return (
-    <View style={[styles.page, { width }]}>
+    <View style={[styles.page, { width, height }]}>
       <PinchZoom>
         <ApiImage path={getPostThumbnailPath(image)} contentFit="contain" style={styles.image} />
         {!hasFailed && (
@@ -73,9 +74,7 @@ export function PostImagesScreen({ navigation, route }) {
         bounces={false}
         showsHorizontalScrollIndicator={false}
         data={images}
-        renderItem={({ item, index }) => (
-          <ImagePage image={item} label={formatPosition(index)} width={width} />
-        )}
+        renderItem={({ item, index }) => <ImagePage image={item} label={formatPosition(index)} />}
         getItemLayout={(_, index) => ({ index, length: width, offset: index * width })}
         initialScrollIndex={initialIndex}
         initialNumToRender={1}
@@ -115,7 +114,7 @@ export function PostImagesScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: DARK_COLORS.background },
-  page: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  page: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
   image: { position: 'absolute', inset: 0 },
   closeButton: { position: 'absolute', left: SPACING.lg },
   pager: {

@@ -7,7 +7,6 @@ import { Pill } from '../../../components/Pill';
 import { RoleBadge } from '../../../components/RoleBadge';
 import { Text } from '../../../components/Text';
 import { useNow } from '../../../components/useNow';
-import { SPACING } from '../../../constants/theme';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../domain/time';
 import { formatAge, formatInstant, joinDetails } from '../../../locales/formatters';
 
@@ -38,17 +37,17 @@ export function MemberSummary({ member, tag, caption, avatarSize }) {
   return (
     <Row gap="md" align="flex-start">
       <Avatar name={member.displayName} tone={tone} size={avatarSize} />
-      <Row fill wrap justify="space-between" style={styles.details}>
-        <Column style={styles.name}>
+      <Column fill style={styles.details}>
+        <Row wrap justify="space-between" style={styles.nameRow}>
           <Text variant="bodyStrong" numberOfLines={1}>
             {formatMemberName(t, member)}
           </Text>
-          <Text variant="caption" color="textMuted">
-            {caption}
-          </Text>
-        </Column>
-        <MemberBadge member={member} tag={tag} />
-      </Row>
+          <MemberBadge member={member} tag={tag} />
+        </Row>
+        <Text variant="caption" color="textMuted">
+          {caption}
+        </Text>
+      </Column>
     </Row>
   );
 }
@@ -69,6 +68,6 @@ export function Byline({ content, detail, avatarSize }) {
 }
 
 const styles = StyleSheet.create({
-  details: { alignSelf: 'center', rowGap: SPACING.xs },
-  name: { flexShrink: 1 },
+  details: { alignSelf: 'center' },
+  nameRow: { rowGap: 0 },
 });

@@ -8,10 +8,10 @@ import { PostContent } from './PostContent';
 import { PostMenu } from './PostMenu';
 import { cachePost, useSetPostLikeMutation } from '../../../api/communityApi';
 import { Card } from '../../../components/Card';
+import { Divider } from '../../../components/Divider';
 import { useSubmit } from '../../../components/form/useSubmit';
 import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Layout';
-import { Notice } from '../../../components/Notice';
 import { Pill } from '../../../components/Pill';
 import { Text } from '../../../components/Text';
 import { useToast } from '../../../components/toast';
@@ -66,38 +66,42 @@ export const PostCard = memo(function PostCard({ post, isSummary, onCommentPress
     navigation.navigate('Post', { postId: post.id });
   }
 
-  return (
-    <Card role="article" style={styles.card}>
-      <PostContent post={post} onOpen={isSummary ? openPost : undefined} />
-      {isInReview(post) && (
-        <Notice
-          icon="eye-off"
-          message={t(`community.review.reasons.${post.contactKind || 'reports'}`)}
-        />
-      )}
-      <Row style={styles.actions}>
-        {isInReview(post) ? (
+  const content = <PostContent post={post} onOpen={isSummary ? openPost : undefined} />;
+  const menu = <PostMenu post={post} onRemoved={onRemoved} />;
+  if (isInReview(post)) {
+    return (
+      <Card role="article">
+        <Row style={styles.toolbar}>
           <Pill tone="warning" icon="time" label={t('community.review.label')} />
-        ) : (
-          <>
-            <LikeButton post={post} />
-            <CountButton
-              icon="chatbubble-outline"
-              count={post.commentCount}
-              aria-label={t('community.comments.count', { count: post.commentCount })}
-              onPress={isSummary ? openPost : onCommentPress}
-            />
-          </>
-        )}
-        <PostMenu post={post} onRemoved={onRemoved} />
+          {menu}
+        </Row>
+        <Text variant="caption" color="textMuted">
+          {t(`community.review.reasons.${post.contactKind || 'reports'}`)}
+        </Text>
+        <Divider />
+        {content}
+      </Card>
+    );
+  }
+  return (
+    <Card role="article">
+      {content}
+      <Row style={styles.toolbar}>
+        <LikeButton post={post} />
+        <CountButton
+          icon="chatbubble-outline"
+          count={post.commentCount}
+          aria-label={t('community.comments.count', { count: post.commentCount })}
+          onPress={isSummary ? openPost : onCommentPress}
+        />
+        {menu}
       </Row>
     </Card>
   );
 });
 
 const styles = StyleSheet.create({
-  card: { paddingBottom: SPACING.xs },
-  actions: { marginTop: -SPACING.sm },
+  toolbar: { marginVertical: -SPACING.sm },
   countButton: {
     flexDirection: 'row',
     alignItems: 'center',
