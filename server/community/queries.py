@@ -47,18 +47,19 @@ class CommunityQueries:
     def get_readable_images(self) -> QuerySet[PostImage]:
         return PostImage.objects.filter(post__in=self.get_readable_posts())
 
-    def get_comments(self, post: Post | OuterRef) -> QuerySet[Comment]:
-        return Comment.objects.filter(post=post).exclude(author__in=self.excluded_member_ids)
+    def get_comments(self) -> QuerySet[Comment]:
+        return Comment.objects.exclude(author__in=self.excluded_member_ids)
 
     def annotate_posts(self, posts: QuerySet[Post]) -> QuerySet[Post]:
         """Adds everything that PostSerializer reads."""
         likes = PostLike.objects.filter(post=OuterRef("id"))
+        comments = self.get_comments().filter(post=OuterRef("id"))
         reports = PostReport.objects.filter(post=OuterRef("id"))
         return (
             annotate_author_tag(posts)
             .annotate(
                 like_count=build_count_subquery(likes),
-                comment_count=build_count_subquery(self.get_comments(OuterRef("id"))),
+                comment_count=build_count_subquery(comments),
                 is_liked=Exists(likes.filter(user=self.user)),
                 is_reported=Exists(reports.filter(reporter=self.user)),
             )

@@ -94,7 +94,7 @@ class CommentListView(CommunityView, ListAPIView):
 
     def get_queryset(self) -> QuerySet[Comment]:
         post = get_object_or_404(self.queries.get_readable_posts(), id=self.kwargs["id"])
-        return annotate_author_tag(self.queries.get_comments(post))
+        return annotate_author_tag(self.queries.get_comments().filter(post=post))
 
     @extend_schema(responses={201: CommentSerializer})
     def post(self, request: Request, id: UUID) -> Response:

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { TEST_USER } from '../../test/factories';
 import { createRefusal } from '../../test/inMemoryServer';
@@ -24,7 +24,10 @@ const COMMENT = { id: 'reply', author: POST.author, text: 'Good luck!', createdA
 const buildPage = (results, nextCursor = null) => ({ results, nextCursor });
 
 async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+  const button = await screen.findByRole('button', { name, disabled: false });
+  await act(async () => {
+    fireEvent.press(button);
+  });
 }
 
 function renderFeed(routes) {
@@ -86,7 +89,7 @@ test('reverts a like that fails', async () => {
   await pressButton('Like, 2 likes');
 
   await screen.findByText(/isn’t answering/);
-  expect(screen.getByRole('button', { name: 'Like, 2 likes' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Like, 2 likes' })).toBeOnTheScreen();
 });
 
 test('tells the author that a post is in review', async () => {

@@ -69,9 +69,9 @@ def draw_noodle_bowl() -> Image.Image:
     for radius in range(66, 6, -10):
         canvas.draw_circle("#F8DF9B", 186, 146, radius)
         canvas.draw_circle("#E3AE57", 186, 146, radius - 7)
-    for x, y in ((250, 128), (244, 178)):
-        canvas.draw_ellipse("#FFFFFF", x, y, 27, 21)
-        canvas.draw_circle("#F5A524", x, y, 12)
+    for egg_x, egg_y in ((250, 128), (244, 178)):
+        canvas.draw_ellipse("#FFFFFF", egg_x, egg_y, 27, 21)
+        canvas.draw_circle("#F5A524", egg_x, egg_y, 12)
     for x, y in generate_spiral_points(165, 190, 32, 12):
         canvas.draw_circle("#4E9A51", x, y, 4.5)
     return canvas.render_image()
