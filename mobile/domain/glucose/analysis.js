@@ -11,7 +11,7 @@ import { findPatterns } from './patterns';
 import { computeBandPercents, computeGlucoseStatistics } from './statistics';
 import { computeDailyTotals } from './totals';
 import { isReading } from '../entries';
-import { addDays, listDays } from '../time';
+import { addDays, countDaysBetween, listDays } from '../time';
 
 export const ANALYSIS_DAY_COUNTS = [7, 14, 30, 90];
 const BATCH_DAY_COUNT = 15;
@@ -35,7 +35,7 @@ export function analyzeEntries(entries, { firstDay, lastDay, targetRange }) {
 }
 
 /** Reads a few days at a time, which bounds memory and lets a save run between two reads. */
-async function loadInBatches(logSource, { firstDay, lastDay }, selectEntries) {
+export async function loadInBatches(logSource, { firstDay, lastDay }, selectEntries) {
   const days = listDays(firstDay, lastDay);
   const batches = [];
   for (let index = 0; index < days.length; index += BATCH_DAY_COUNT) {
@@ -45,7 +45,7 @@ async function loadInBatches(logSource, { firstDay, lastDay }, selectEntries) {
   return [].concat(...batches);
 }
 
-function getPeriod(lastDay, dayCount) {
+export function getPeriod(lastDay, dayCount) {
   return { firstDay: addDays(lastDay, 1 - dayCount), lastDay };
 }
 
@@ -58,14 +58,19 @@ export async function loadPreviousStatistics(logSource, { firstDay, dayCount, ta
   return computeGlucoseStatistics(readings, targetRange);
 }
 
-/** Analyses the `dayCount` days up to `lastDay`. */
-export async function loadAnalysis(logSource, { lastDay, dayCount, targetRange }) {
-  const period = getPeriod(lastDay, dayCount);
-  const entries = await loadInBatches(logSource, period, (batch) => batch);
-  const analysis = analyzeEntries(entries, { ...period, targetRange });
-  if (dayCount !== HBA1C_REQUIRED_DAY_COUNT) return analysis;
+/** analyzeEntries, except that a 14-day period's HbA1c may use earlier days of `logSource`. */
+export async function analyzePeriod(logSource, entries, { firstDay, lastDay, targetRange }) {
+  const analysis = analyzeEntries(entries, { firstDay, lastDay, targetRange });
+  if (countDaysBetween(firstDay, lastDay) + 1 !== HBA1C_REQUIRED_DAY_COUNT) return analysis;
 
   // At 14 days the estimate is Home's, so that one missed day does not remove it.
   const recentEntries = await logSource.listEntries(getRecentHba1cFirstDay(lastDay), lastDay);
   return { ...analysis, hba1c: predictRecentHba1c(recentEntries.filter(isReading)) };
+}
+
+/** Analyses the `dayCount` days up to `lastDay`. */
+export async function loadAnalysis(logSource, { lastDay, dayCount, targetRange }) {
+  const period = getPeriod(lastDay, dayCount);
+  const entries = await loadInBatches(logSource, period, (batch) => batch);
+  return analyzePeriod(logSource, entries, { ...period, targetRange });
 }

@@ -76,6 +76,17 @@ export function buildCirclesPath(points, radius) {
   return points.map(({ x, y }) => `M${(x - radius).toFixed(1)} ${y.toFixed(1)}${circle}`).join('');
 }
 
+/** Joins `points`, except where x goes back or grows by over `maxGapX`. A lone point is a dot. */
+export function buildLinePath(points, maxGapX = Infinity) {
+  return points
+    .map(({ x, y }, index) => {
+      const position = `${x.toFixed(1)} ${y.toFixed(1)}`;
+      const gapX = index === 0 ? -1 : x - points[index - 1].x;
+      return gapX < 0 || gapX > maxGapX ? `M${position}h0.01` : `L${position}`;
+    })
+    .join('');
+}
+
 /** Returns one path with a rectangle of `width` for each of `bars`, `{ x, top, bottom }`. */
 export function buildBarsPath(bars, width) {
   return bars

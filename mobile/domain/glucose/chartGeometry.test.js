@@ -1,4 +1,4 @@
-import { computeGlucoseAxis, createPlot, listTimeTicksMs } from './chartGeometry';
+import { buildLinePath, computeGlucoseAxis, createPlot, listTimeTicksMs } from './chartGeometry';
 import { convertMmolToMgdl } from './units';
 import { TARGET_RANGE } from '../../test/readings';
 
@@ -32,4 +32,20 @@ test("time ticks are round on the patient's clock in a half-hour time zone", () 
   );
 
   expect(listTimeTicksMs(domain, 330)).toEqual(expected);
+});
+
+test.each([
+  [2, 'L2.0 1.0'],
+  [4, 'M4.0 1.0h0.01'],
+  [0, 'M0.0 1.0h0.01'],
+])('a line from x = 1 with a maximum gap of 2 reaches x = %d by %s', (x, expectedCommand) => {
+  expect(
+    buildLinePath(
+      [
+        { x: 1, y: 1 },
+        { x, y: 1 },
+      ],
+      2,
+    ),
+  ).toBe(`M1.0 1.0h0.01${expectedCommand}`);
 });

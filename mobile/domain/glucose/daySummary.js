@@ -15,20 +15,28 @@ export function getDayColor(inRangePercent) {
   return inRangePercent >= AMBER_MIN_PERCENT ? 'amber' : 'red';
 }
 
-/** Counts runs of low readings. A run ends after LOW_RECOVERY_MS not low, or LOW_MAX_GAP_MS. */
-export function countLows(readings) {
-  let lowCount = 0;
+/**
+ * Returns the low readings of each run, oldest run first. A run ends after LOW_RECOVERY_MS not low,
+ * or LOW_MAX_GAP_MS.
+ */
+export function listLowRuns(readings) {
+  const runs = [];
   let runEndMs = -Infinity;
   for (const reading of [...readings].sort(compareEntryTimes)) {
     const timeMs = Date.parse(reading.time);
     if (isLowReading(reading)) {
-      if (timeMs >= runEndMs) lowCount += 1;
+      if (timeMs >= runEndMs) runs.push([]);
+      runs.at(-1).push(reading);
       runEndMs = timeMs + LOW_MAX_GAP_MS;
     } else {
       runEndMs = Math.min(runEndMs, timeMs + LOW_RECOVERY_MS);
     }
   }
-  return lowCount;
+  return runs;
+}
+
+export function countLows(readings) {
+  return listLowRuns(readings).length;
 }
 
 /** Returns the statistics of `readings` with their `color` and `lowCount`. */

@@ -1,1 +1,6 @@
-export const REPORT_ROUTES = [];
+import { ExportScreen } from '../../screens/export/ExportScreen';
+
+export const REPORT_ROUTES = [
+  // { profileId }
+  { name: 'Export', component: ExportScreen },
+];

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { FloatingButton } from '../../components/FloatingButton';
-import { Header } from '../../components/Header';
+import { Header, HeaderButton } from '../../components/Header';
 import { LOG_VIEWS, LogTabs } from '../../components/log/LogTabs';
 import { SyncNotice } from '../../components/log/SyncNotice';
 import { useDaySelection } from '../../components/log/useDaySelection';
@@ -18,9 +18,17 @@ import { syncAccount } from '../../store/syncThunks';
 
 function LogHeader({ profile, children }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const subtitle = joinDetails([profile.name, useSyncSummary(profile.id)]);
+  const exportButton = (
+    <HeaderButton
+      icon="share-outline"
+      label={t('reports.title')}
+      onPress={() => navigation.navigate('Export', { profileId: profile.id })}
+    />
+  );
   return (
-    <Header leading="none" title={t('log.title')} subtitle={subtitle}>
+    <Header leading="none" title={t('log.title')} subtitle={subtitle} actions={exportButton}>
       {children}
     </Header>
   );
