@@ -17,7 +17,10 @@ def search_products(products: QuerySet[Product], text: str) -> QuerySet[Product]
     """Keeps the products that contain every word of `text`. Punctuation is ignored."""
     for word in re.findall(r"\w+", unicodedata.normalize("NFKC", text)):
         products = products.filter(
-            Q(name__icontains=word) | Q(brand__icontains=word) | Q(description__icontains=word)
+            Q(name__icontains=word)
+            | Q(brand__icontains=word)
+            | Q(description__icontains=word)
+            | Q(category__icontains=word)
         )
     return products
 

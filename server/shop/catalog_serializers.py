@@ -60,10 +60,7 @@ class CatalogProductSerializer(ProductSerializer):
         extra_kwargs = {
             "price": {"min_value": MIN_PRICE},
             "member_price": {"min_value": MIN_PRICE},
-            "video_url": {
-                "allow_blank": False,
-                "validators": [URLValidator(schemes=["https", "http"])],
-            },
+            "video_url": {"validators": [URLValidator(schemes=["https", "http"])]},
         }
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:

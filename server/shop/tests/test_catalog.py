@@ -51,6 +51,12 @@ def test_invalid_filter_is_refused(parameters):
     assert create_client(UserFactory()).get("/products", parameters).status_code == 400
 
 
+def test_search_matches_the_category():
+    sensor = ProductFactory(category="cgm", name="Sensor")
+
+    assert list_product_ids(search="CGM") == [str(sensor.id)]
+
+
 def test_admin_adds_a_product_with_stock():
     product_id = uuid4()
 

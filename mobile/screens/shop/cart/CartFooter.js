@@ -6,23 +6,26 @@ import { SubmitFooter } from '../../../components/form/SubmitFooter';
 import { Notice } from '../../../components/Notice';
 import { formatFen } from '../../../domain/shop/money';
 
+function ReloadFooter({ query, label }) {
+  return (
+    <SubmitFooter
+      variant="tinted"
+      icon="refresh"
+      label={label}
+      state={{ error: query.error, isSubmitting: query.isFetching }}
+      onPress={() => query.refetch()}
+    />
+  );
+}
+
 /** The next step towards the order request. `checkout` is from useCheckout. */
 export function CartFooter({ checkout }) {
   const { pricedCart, quoteQuery, addressesQuery, address, requestOrder, submitState } = checkout;
   const { t } = useTranslation();
   const navigation = useNavigation();
 
-  if (!quoteQuery.data) {
-    return (
-      <SubmitFooter
-        variant="tinted"
-        icon="refresh"
-        label={t('shop.cart.checkPrices')}
-        state={{ error: quoteQuery.error, isSubmitting: quoteQuery.isFetching }}
-        onPress={() => quoteQuery.refetch()}
-      />
-    );
-  }
+  if (!quoteQuery.data)
+    return <ReloadFooter query={quoteQuery} label={t('shop.cart.checkPrices')} />;
   const { existingOrder } = quoteQuery.data;
   if (existingOrder) {
     return (
@@ -44,6 +47,8 @@ export function CartFooter({ checkout }) {
       </>
     );
   }
+  if (addressesQuery.isError)
+    return <ReloadFooter query={addressesQuery} label={t('common.retry')} />;
   if (pricedCart.requiresShipping && !address) {
     return (
       <Button
