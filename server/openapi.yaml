@@ -3882,9 +3882,12 @@ components:
           type: boolean
           readOnly: true
         videoUrl:
-          type: string
-          format: uri
-          maxLength: 500
+          oneOf:
+          - type: string
+            format: uri
+            maxLength: 500
+          - type: string
+            maxLength: 0
       required:
       - brand
       - category
@@ -3937,10 +3940,12 @@ components:
         active:
           type: boolean
         videoUrl:
-          type: string
-          format: uri
-          minLength: 1
-          maxLength: 500
+          oneOf:
+          - type: string
+            format: uri
+            maxLength: 500
+          - type: string
+            maxLength: 0
         stockEdit:
           allOf:
           - $ref: '#/components/schemas/StockEditRequest'
