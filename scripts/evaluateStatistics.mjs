@@ -1,9 +1,6 @@
 // Usage: node scripts/evaluateStatistics.mjs DIRECTORY
 // docs/analysis.md describes the files in DIRECTORY.
-import path from 'node:path';
-import { pathToFileURL } from 'node:url';
-
-import { buildSync } from 'esbuild';
+import { importBundled } from './importBundled.mjs';
 
 const TOLERANCE = 0.01;
 
@@ -13,11 +10,7 @@ if (!directory) {
   process.exit(2);
 }
 
-// The app's imports omit file extensions, which Node cannot resolve.
-const entryPoint = path.join(import.meta.dirname, '../benchmarks/support/compareTraces.js');
-const outfile = path.join(import.meta.dirname, '../benchmarks/dist/compareTraces.js');
-buildSync({ entryPoints: [entryPoint], outfile, bundle: true, platform: 'node' });
-const { compareTraces } = await import(pathToFileURL(outfile));
+const { compareTraces } = await importBundled('compareTraces.js');
 
 const results = {};
 for (const [figureName, actual, expected] of compareTraces(directory)) {

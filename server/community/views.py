@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from django.db.models import QuerySet
-from django.http import FileResponse
+from django.http import HttpResponse
 from django.shortcuts import get_object_or_404
 from django.utils.functional import cached_property
 from django_filters.rest_framework import DjangoFilterBackend
@@ -129,7 +129,7 @@ class PostImageView(CommunityView):
     is_thumbnail = False
 
     @extend_schema(responses={(200, "image/jpeg"): OpenApiTypes.BINARY})
-    def get(self, request: Request, id: UUID) -> FileResponse:
+    def get(self, request: Request, id: UUID) -> HttpResponse:
         post_image = get_object_or_404(self.queries.get_readable_images(), id=id)
         return build_image_response(post_image.thumbnail if self.is_thumbnail else post_image.image)
 

@@ -2,7 +2,7 @@ from typing import Any
 
 from django.db import transaction
 from django.db.models.fields.files import FieldFile
-from django.http import FileResponse, Http404
+from django.http import Http404, HttpResponse
 
 IMAGE_CACHE_SECONDS = 7 * 24 * 60 * 60
 
@@ -12,8 +12,15 @@ def delete_image_file(instance: Any, **kwargs: Any) -> None:
     transaction.on_commit(lambda: instance.image.delete(save=False), robust=True)
 
 
-def build_image_response(image: FieldFile) -> FileResponse:
+def build_image_response(image: FieldFile, *, is_cacheable: bool = True) -> HttpResponse:
     if not image:
         raise Http404
-    headers = {"Cache-Control": f"private, max-age={IMAGE_CACHE_SECONDS}"}
-    return FileResponse(image.open("rb"), content_type="image/jpeg", headers=headers)
+    try:
+        with image.open("rb") as file:
+            content = file.read()
+    except FileNotFoundError as error:
+        raise Http404 from error
+    caching = f"max-age={IMAGE_CACHE_SECONDS}" if is_cacheable else "no-store"
+    return HttpResponse(
+        content, content_type="image/jpeg", headers={"Cache-Control": f"private, {caching}"}
+    )

@@ -7,12 +7,12 @@ from django.shortcuts import get_object_or_404
 from djangorestframework_camel_case.parser import CamelCaseMultiPartParser
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
-from rest_framework.exceptions import NotFound
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.throttling import ScopedRateThrottle
 from rest_framework.views import APIView
 
+from core.files import build_image_response
 from core.inference import reserve_inference_slot
 from core.requests import get_user, validate_body
 from profiles.access import AccessLevel, get_accessible_profiles
@@ -65,12 +65,5 @@ class MealImageView(APIView):
     @extend_schema(responses={(200, "image/jpeg"): OpenApiTypes.BINARY})
     def get(self, request: Request, id: UUID) -> HttpResponse:
         """Returns a meal photo to the profile's owner or an invited caregiver."""
-        estimates = get_accessible_estimates(request, AccessLevel.MEMBER).exclude(image="")
-        try:
-            with get_object_or_404(estimates, id=id).image.open() as file:
-                content = file.read()
-        except FileNotFoundError as error:
-            raise NotFound from error
-        return HttpResponse(
-            content, content_type="image/jpeg", headers={"Cache-Control": "private, no-store"}
-        )
+        estimates = get_accessible_estimates(request, AccessLevel.MEMBER)
+        return build_image_response(get_object_or_404(estimates, id=id).image, is_cacheable=False)

@@ -1,4 +1,3 @@
-from community.moderation import count_posts_awaiting_review
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
 from rest_framework.decorators import action
@@ -10,6 +9,7 @@ from rest_framework.viewsets import GenericViewSet
 
 from accounts.models import User
 from accounts.permissions import IsAdmin
+from community.moderation import count_posts_awaiting_review
 from core.pagination import NewestFirstPagination
 from core.requests import get_user, validate_body
 from shop.summary import count_membership_requests, count_orders_awaiting_action

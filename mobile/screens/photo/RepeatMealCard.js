@@ -1,8 +1,7 @@
-import { Image } from 'expo-image';
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ApiImage } from '../../components/ApiImage';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconBadge } from '../../components/IconBadge';
@@ -11,26 +10,13 @@ import { Text } from '../../components/Text';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { computeMealCarbs } from '../../domain/foods/portions';
 import { formatInstant, joinDetails } from '../../locales/formatters';
-import { useDataLayer, useServices } from '../../store/dependencies';
 
 /** The stored photo, over an icon that remains if the photo cannot be loaded. */
 function MealThumbnail({ imagePath }) {
-  const { apiBaseUrl } = useServices();
-  const { apiClient } = useDataLayer();
-  const [source, setSource] = useState(null);
-
-  useEffect(() => {
-    apiClient.getValidAccessToken().then(
-      (token) =>
-        setSource({ uri: apiBaseUrl + imagePath, headers: { Authorization: `Bearer ${token}` } }),
-      () => setSource(null),
-    );
-  }, [apiBaseUrl, apiClient, imagePath]);
-
   return (
     <View aria-hidden>
       <IconBadge isFilled icon="repeat" size={60} />
-      {source && <Image source={source} cachePolicy="none" style={styles.thumbnail} />}
+      <ApiImage path={imagePath} cachePolicy="none" style={styles.thumbnail} />
     </View>
   );
 }

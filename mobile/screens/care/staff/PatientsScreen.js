@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -10,18 +10,8 @@ import { ListCardCell } from '../../../components/ListCardCell';
 import { PagedListBody } from '../../../components/PagedListBody';
 import { Screen } from '../../../components/Screen';
 import { SearchField } from '../../../components/SearchField';
+import { useDebouncedSearch } from '../../../components/useDebouncedSearch';
 import { useNow } from '../../../components/useNow';
-
-const SEARCH_DELAY_MS = 250;
-
-function useDebouncedText(text) {
-  const [debouncedText, setDebouncedText] = useState(text);
-  useEffect(() => {
-    const timeoutId = setTimeout(() => setDebouncedText(text), SEARCH_DELAY_MS);
-    return () => clearTimeout(timeoutId);
-  }, [text]);
-  return debouncedText;
-}
 
 function NoPatientsState({ search }) {
   const { t } = useTranslation();
@@ -39,7 +29,7 @@ export function PatientsScreen() {
   const { t } = useTranslation();
   const now = useNow();
   const [searchText, setSearchText] = useState('');
-  const search = useDebouncedText(searchText.trim());
+  const search = useDebouncedSearch(searchText);
   const patientsQuery = useListPatientsInfiniteQuery(search);
   const rowCount = patientsQuery.currentData?.pages.flatMap((page) => page.results).length;
   return (

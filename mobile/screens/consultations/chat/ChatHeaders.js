@@ -74,7 +74,7 @@ export function StaffChatHeader({ consultation }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = getLocalDay(useNow());
-  const { id: consultationId, patient, status } = consultation;
+  const { patient, status } = consultation;
   const patientId = patient.id;
   return (
     <Header
@@ -100,7 +100,7 @@ export function StaffChatHeader({ consultation }) {
             variant="tinted"
             icon="calendar"
             label={t('consultations.chat.carePlan')}
-            onPress={() => navigation.navigate('CarePlanEditor', { patientId, consultationId })}
+            onPress={() => navigation.navigate('CarePlanEditor', { patientId })}
             style={styles.link}
           />
         </Row>
