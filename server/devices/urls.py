@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from devices.views import DeviceListView, DeviceView
+
+urlpatterns = [
+    path("profiles/<uuid:profile_id>/devices", DeviceListView.as_view()),
+    path("profiles/<uuid:profile_id>/devices/<uuid:device_id>", DeviceView.as_view()),
+]
