@@ -52,11 +52,21 @@ export async function readIdentity(connection) {
   };
 }
 
-/** Resolves to `{ deviceClockMs, phoneTimeMs }` if the meter has a clock that is wrong, or null. */
-async function readClockMismatch(connection) {
+async function readDeviceClockMs(connection) {
   const characteristic = CLOCK_CHARACTERISTICS.find((item) => connection.hasCharacteristic(item));
   if (!characteristic) return null;
-  const deviceClockMs = new PacketReader(await connection.readValue(characteristic)).readClockMs();
+  try {
+    return new PacketReader(await connection.readValue(characteristic)).readClockMs();
+  } catch (error) {
+    // An unreadable clock does not block the import. A disconnection fails the next operation too.
+    if (error.code === 'device_bonding_failed') throw error;
+    return null;
+  }
+}
+
+/** Resolves to `{ deviceClockMs, phoneTimeMs }` if the meter has a clock that is wrong, or null. */
+async function readClockMismatch(connection) {
+  const deviceClockMs = await readDeviceClockMs(connection);
   const now = new Date();
   const differenceMs = Math.abs(deviceClockMs - getEntryClockMs(createEntryTime(now)));
   if (deviceClockMs === null || differenceMs <= MAX_FUTURE_OFFSET_MS) return null;

@@ -163,6 +163,13 @@ describe('time', () => {
     expect((await importPeripheral(meter)).skippedCounts).toEqual({ futureTime: 1 });
   });
 
+  test('imports from a meter whose clock value is malformed', async () => {
+    const meter = createSimulatedMeter({ readings: READINGS });
+    meter.values.set(CHARACTERISTICS.currentTime, []);
+
+    expect((await importPeripheral(meter)).addedEntries).toHaveLength(4);
+  });
+
   test('dates sensor readings by the age of the session', async () => {
     await importPeripheral(createSimulatedCgm({ startTimeMs: NOW_MS - DAY_MS }));
 

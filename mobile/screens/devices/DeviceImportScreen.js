@@ -13,6 +13,20 @@ import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { useProfile } from '../../store/profileHooks';
 
+const STEPS_WITH_CLOSE_BUTTON = ['connecting', 'transferring', 'finished'];
+
+function CloseButton({ step, onPress }) {
+  const { t } = useTranslation();
+  const isFinished = step.name === 'finished';
+  return (
+    <Button
+      variant={isFinished && !step.onResume ? 'filled' : 'tinted'}
+      label={isFinished ? t('common.done') : t('common.cancel')}
+      onPress={onPress}
+    />
+  );
+}
+
 function StepView({ step: { name, ...props }, profile }) {
   switch (name) {
     case 'scanning':
@@ -35,25 +49,22 @@ export function DeviceImportScreen({ navigation, route }) {
   const { t } = useTranslation();
   const profile = useProfile(profileId);
   const step = useDeviceImport(profileId, device);
-
-  const doneButton = (
-    <Button
-      variant={step.onResume ? 'tinted' : 'filled'}
-      label={t('common.done')}
-      onPress={() => navigation.goBack()}
-    />
-  );
+  const pairingTitle = step.name === 'finished' ? t('devices.paired') : t('devices.pair');
 
   return (
     <Screen
       header={
         <Header
           leading="close"
-          title={device?.name ?? t('devices.pair')}
+          title={device?.name ?? pairingTitle}
           subtitle={t('devices.forProfile', { name: profile.name })}
         />
       }
-      footer={step.name === 'finished' && doneButton}
+      footer={
+        STEPS_WITH_CLOSE_BUTTON.includes(step.name) && (
+          <CloseButton step={step} onPress={() => navigation.goBack()} />
+        )
+      }
     >
       <ScrollBody>
         <StepView step={step} profile={profile} />

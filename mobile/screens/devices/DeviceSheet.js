@@ -49,7 +49,7 @@ export function DeviceSheet({ device, onDismiss }) {
   const { name, model, serial } = device;
   return (
     <BottomSheet
-      title={name}
+      title={t('devices.details')}
       subtitle={joinDetails([model, serial && t('devices.serial', { serial })])}
       onDismiss={onDismiss}
     >

@@ -6,7 +6,7 @@ import { AppError } from '../../domain/errors';
 import { createDeviceId } from '../../domain/import/importIds';
 import { callEndpoint } from '../callEndpoint';
 import { readProfileDocument, updateProfileDocument } from '../profileDocuments';
-import { selectUserId } from '../sessionSlice';
+import { selectProfiles, selectUserId } from '../sessionSlice';
 import { selectIsOnline } from '../syncSlice';
 
 const { endpoints } = devicesApi;
@@ -33,9 +33,23 @@ export function downloadFromPeripheral({ profileId, peripheralId, expectedDevice
   };
 }
 
+function removeFromOfflineCopies({ model, serial }) {
+  const omitDevice = (devices) =>
+    devices && devices.filter((device) => device.model !== model || device.serial !== serial);
+  return async (dispatch, getState) => {
+    for (const { id } of selectProfiles(getState())) {
+      await dispatch(updateProfileDocument(DEVICES_DOCUMENT, id, omitDevice));
+    }
+  };
+}
+
 export function pairDevice({ profileId, deviceId, identity }, shouldReassign) {
-  const body = { ...identity, shouldReassign };
-  return callEndpoint(endpoints.pairDevice, { profileId, id: deviceId, body });
+  return async (dispatch) => {
+    // Otherwise the previous profile could still import from the device offline.
+    if (shouldReassign) await dispatch(removeFromOfflineCopies(identity));
+    const body = { ...identity, shouldReassign };
+    return dispatch(callEndpoint(endpoints.pairDevice, { profileId, id: deviceId, body }));
+  };
 }
 
 /** Prefers the server's list, because another member may have moved the device to a sibling. */
