@@ -3204,6 +3204,139 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /profiles/{profileId}/devices:
+    get:
+      operationId: profilesDevicesList
+      parameters:
+      - in: path
+        name: profileId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - profiles
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Device'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /profiles/{profileId}/devices/{deviceId}:
+    put:
+      operationId: profilesDevicesUpdate
+      parameters:
+      - in: path
+        name: deviceId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: profileId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - profiles
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DevicePairingRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Device'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: profilesDevicesPartialUpdate
+      parameters:
+      - in: path
+        name: deviceId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: profileId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - profiles
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedDeviceChangeRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Device'
+          description: ''
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: profilesDevicesDestroy
+      parameters:
+      - in: path
+        name: deviceId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: profileId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - profiles
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /profiles/{profileId}/entries:
     get:
       operationId: profilesEntriesList
@@ -4302,6 +4435,75 @@ components:
       required:
       - id
       - phone
+    Device:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        profileId:
+          type: string
+          format: uuid
+          readOnly: true
+        kind:
+          enum:
+          - meter
+          - cgm
+          type: string
+          readOnly: true
+        model:
+          type: string
+          readOnly: true
+        serial:
+          type: string
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        lastSyncAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        reassignedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+          description: Earlier readings belong to another profile.
+      required:
+      - id
+      - kind
+      - lastSyncAt
+      - model
+      - name
+      - profileId
+      - reassignedAt
+      - serial
+    DevicePairingRequest:
+      type: object
+      properties:
+        kind:
+          enum:
+          - meter
+          - cgm
+          type: string
+        model:
+          type: string
+          minLength: 1
+          maxLength: 80
+        serial:
+          type: string
+          maxLength: 80
+        shouldReassign:
+          type: boolean
+          default: false
+          description: Confirms taking the device over from another profile.
+      required:
+      - kind
+      - model
+      - serial
     DutyStatus:
       type: object
       properties:
@@ -5876,6 +6078,16 @@ components:
         nextCursor:
           type: string
           nullable: true
+    PatchedDeviceChangeRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 40
+        lastSyncAt:
+          type: string
+          format: date-time
     PatchedProfileRequest:
       type: object
       properties:
