@@ -9,9 +9,10 @@ import numpy as np
 from recognition.food_classes import FoodClass, load_food_classes
 from recognition.recognizer import Recognition, RecognizedItem
 
-MIN_FOOD_SCORE = 0.6
+MIN_FOOD_SCORE = 0.45
 MIN_PRESENCE_SCORE = 0.3
 MIN_CARB_SHARE = 0.15
+MIN_FALLBACK_CARB_SHARE = 0.1
 MAX_CONFIDENT_ITEM_COUNT = 4
 MAX_ITEM_COUNT = 6
 ALTERNATIVE_COUNT = 6
@@ -96,12 +97,18 @@ def select_candidates(candidates: list[Candidate], total_carbs_g: float) -> list
         if candidate.presence_score >= MIN_PRESENCE_SCORE or candidate.carb_share >= MIN_CARB_SHARE
     ]
     selected = confident[:MAX_CONFIDENT_ITEM_COUNT] or candidates[:1]
-    for candidate in candidates:
+    fallbacks = [
+        candidate
+        for candidate in candidates
+        if candidate not in selected
+        and candidate.carb_share >= MIN_FALLBACK_CARB_SHARE
+        and candidate.typical_carbs_g >= MIN_SIGNIFICANT_CARBS_G
+    ]
+    for candidate in fallbacks:
         missing_carbs_g = total_carbs_g - MAX_PORTION_SCALE * sum_typical_carbs_g(selected)
         if missing_carbs_g < MIN_SIGNIFICANT_CARBS_G or len(selected) == MAX_ITEM_COUNT:
             break
-        if candidate not in selected and candidate.typical_carbs_g >= MIN_SIGNIFICANT_CARBS_G:
-            selected.append(candidate)
+        selected.append(candidate)
     return selected
 
 

@@ -21,6 +21,7 @@ from recognition.onnx_recognizer import METADATA_FILE_NAME, MODEL_DIRECTORY, NET
 from training.calibration import build_uncalibrated_metadata, calibrate_range_offsets
 from training.dataset import PHONE_SET_NAME, build_validation_mask, read_photos
 from training.distillation import distill_student
+from training.empty_scenes import generate_empty_scenes
 from training.encoder import Encoder, compute_features
 from training.heads import Heads
 from training.onnx_export import convert_to_onnx, store_weights_as_float16
@@ -58,6 +59,14 @@ def train_model(
     features = load_or_compute(
         cache_directory / f"features-{seed}.pt", lambda: compute_features(encoder, photos)
     )
+    empty_scenes = generate_empty_scenes(cache_directory / "empty-scenes", seed)
+    empty_scene_features = load_or_compute(
+        cache_directory / f"empty-scene-features-{seed}.pt",
+        lambda: compute_features(encoder, empty_scenes),
+    )
+    photos += empty_scenes
+    is_training += [True] * len(empty_scenes)
+    features = torch.cat([features, empty_scene_features])
 
     logger.info("Validating")
     results = validate_heads(photos, features, is_training)

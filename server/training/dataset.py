@@ -1,5 +1,8 @@
+import math
 import random
 from pathlib import Path
+
+import torch
 
 from recognition.labelled_photos import Ingredient, LabelledPhoto, read_photo_set
 
@@ -15,6 +18,16 @@ MIN_VISIBLE_GRAMS = 8
 def read_photos(photos_directory: Path) -> list[LabelledPhoto]:
     label_paths = sorted(photos_directory.glob("*/labels.csv"))
     return [photo for path in label_paths for photo in read_photo_set(path.parent)]
+
+
+def build_carb_targets_g(photos: list[LabelledPhoto]) -> torch.Tensor:
+    """Returns each photo's total, or NaN where it is unknown or the photo does not show it."""
+    return torch.tensor(
+        [
+            math.nan if photo.carbs_g is None or photo.is_package_front else photo.carbs_g
+            for photo in photos
+        ]
+    )
 
 
 def is_visible(ingredient: Ingredient) -> bool:

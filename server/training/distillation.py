@@ -2,95 +2,120 @@
 
 import logging
 import math
+from concurrent.futures import ThreadPoolExecutor
+from dataclasses import dataclass
+from statistics import fmean
 
 import torch
 from torch import nn
 from torch.nn import functional
 
-from recognition.food_classes import load_food_classes
 from recognition.labelled_photos import LabelledPhoto
-from training import teacher
-from training.student import FEATURE_GRID_SIZE, FEATURE_WIDTH, Student, StudentOutput
-from training.views import Views, apply_transforms
+from training.dataset import build_carb_targets_g
+from training.losses import (
+    build_label_target,
+    center_tokens,
+    compute_carbs_loss,
+    compute_token_loss,
+)
+from training.student import (
+    FEATURE_WIDTH,
+    Student,
+    apply_attention,
+)
+from training.views import Views
 
-EPOCH_COUNT = 4
-BATCH_SIZE = 32
+# Single-threaded replicas that average their weights after each round use a CPU's cores better
+# than PyTorch's own threads, which synchronize after each operator.
+REPLICA_COUNT = 2
+ROUND_COUNT = 110
+STEPS_PER_ROUND = 10
+BATCH_SIZE = 16
 MAX_LEARNING_RATE = 2e-3
 WARMUP_FRACTION = 0.05
 WEIGHT_DECAY = 0.05
 TOKEN_LOSS_WEIGHT = 15
-LABEL_DROPOUT = 0.3
-# Gives foods without carbohydrate a part of the label: 100 g count as 5 g of carbohydrate.
-LABEL_WEIGHT_PER_GRAM = 0.05
+CARBS_LOSS_WEIGHT = 2
 
 logger = logging.getLogger(__name__)
+
+
+@dataclass(frozen=True)
+class TrainingData:
+    views: Views
+    teacher_tokens: torch.Tensor
+    label_targets: torch.Tensor
+    carb_targets_g: torch.Tensor
+
+
+class Replica(nn.Module):
+    def __init__(self, data: TrainingData, seed: int) -> None:
+        super().__init__()
+        torch.manual_seed(seed)
+        self.data = data
+        self.student = Student().to(memory_format=torch.channels_last)
+        self.classifier = nn.Linear(FEATURE_WIDTH, data.label_targets.shape[1])
+        self.optimizer = torch.optim.AdamW(self.parameters(), weight_decay=WEIGHT_DECAY, fused=True)
+        self.scheduler = torch.optim.lr_scheduler.OneCycleLR(
+            self.optimizer,
+            MAX_LEARNING_RATE,
+            total_steps=ROUND_COUNT * STEPS_PER_ROUND,
+            pct_start=WARMUP_FRACTION,
+            anneal_strategy="linear",
+        )
+
+    def train_round(self, batches: torch.Tensor) -> float:
+        """Returns the mean loss over `batches`, whose rows are view indices."""
+        return fmean(self.train_batch(batch) for batch in batches)
+
+    def train_batch(self, batch: torch.Tensor) -> float:
+        views = self.data.views
+        photo_indices = views["photo_indices"][batch]
+        activations = views["stem_activations"][batch]
+        output = self.student(activations.to(torch.float32, memory_format=torch.channels_last))
+        logits = self.classifier(apply_attention(output.feature_map, output.attention))
+        label_loss = functional.cross_entropy(logits, self.data.label_targets[photo_indices])
+        token_loss = compute_token_loss(
+            output, self.data.teacher_tokens[photo_indices].float(), views["transforms"][batch]
+        )
+        carbs_loss = compute_carbs_loss(
+            output, self.data.carb_targets_g[photo_indices], views["transforms"][batch]
+        )
+        loss = label_loss + CARBS_LOSS_WEIGHT * carbs_loss + TOKEN_LOSS_WEIGHT * token_loss
+        self.optimizer.zero_grad()
+        loss.backward()
+        self.optimizer.step()
+        self.scheduler.step()
+        return loss.item()
 
 
 def distill_student(
     photos: list[LabelledPhoto], teacher_tokens: torch.Tensor, views: Views, seed: int
 ) -> Student:
-    torch.manual_seed(seed)
-    student = Student().to(memory_format=torch.channels_last).train()
     label_targets = torch.stack([build_label_target(photo) for photo in photos])
-    classifier = nn.Sequential(
-        nn.Dropout(LABEL_DROPOUT), nn.Linear(FEATURE_WIDTH, label_targets.shape[1])
+    data = TrainingData(
+        views, center_tokens(teacher_tokens), label_targets, build_carb_targets_g(photos)
     )
-    centered_tokens = center_tokens(teacher_tokens)
-    view_count = len(views["photo_indices"])
-    optimizer = torch.optim.AdamW(
-        [*student.parameters(), *classifier.parameters()], weight_decay=WEIGHT_DECAY, fused=True
-    )
-    scheduler = torch.optim.lr_scheduler.OneCycleLR(
-        optimizer,
-        MAX_LEARNING_RATE,
-        epochs=EPOCH_COUNT,
-        steps_per_epoch=math.ceil(view_count / BATCH_SIZE),
-        pct_start=WARMUP_FRACTION,
-    )
-    for epoch in range(1, EPOCH_COUNT + 1):
-        loss_sum = 0.0
-        for batch in torch.randperm(view_count).split(BATCH_SIZE):
-            photo_indices = views["photo_indices"][batch]
-            activations = views["stem_activations"][batch]
-            output = student(activations.to(torch.float32, memory_format=torch.channels_last))
-            logits = classifier(output.feature_map.mean(dim=(2, 3)))
-            label_loss = functional.cross_entropy(logits, label_targets[photo_indices])
-            token_loss = compute_token_loss(
-                output, centered_tokens[photo_indices].float(), views["transforms"][batch]
-            )
-            loss = label_loss + TOKEN_LOSS_WEIGHT * token_loss
-            optimizer.zero_grad()
-            loss.backward()
-            optimizer.step()
-            scheduler.step()
-            loss_sum += loss.item() * len(batch)
-        logger.info("Epoch %d of %d: loss %.3f", epoch, EPOCH_COUNT, loss_sum / view_count)
-    return student
+    replicas = [Replica(data, seed) for _ in range(REPLICA_COUNT)]
+    schedule = build_schedule(len(views["photo_indices"]))
+    with ThreadPoolExecutor(REPLICA_COUNT, initializer=lambda: torch.set_num_threads(1)) as pool:
+        for round_number, batches_by_replica in enumerate(schedule, start=1):
+            loss = fmean(pool.map(Replica.train_round, replicas, batches_by_replica))
+            average_weights(replicas)
+            logger.info("Round %d of %d: loss %.2f", round_number, ROUND_COUNT, loss)
+    return replicas[0].student
 
 
-def build_label_target(photo: LabelledPhoto) -> torch.Tensor:
-    """Returns a distribution over the classes, or zeros if no ingredient has a class."""
-    weights = dict.fromkeys(load_food_classes(), 0.0)
-    for ingredient in photo.ingredients:
-        if ingredient.food_id:
-            weight = (ingredient.carbs_g or 0) + (ingredient.grams or 1) * LABEL_WEIGHT_PER_GRAM
-            weights[ingredient.food_id] += weight
-    return functional.normalize(torch.tensor(list(weights.values())), p=1, dim=0)
+def build_schedule(view_count: int) -> torch.Tensor:
+    """Returns shuffled view indices with the shape (round, replica, step, batch)."""
+    shape = (ROUND_COUNT, REPLICA_COUNT, STEPS_PER_ROUND, BATCH_SIZE)
+    epoch_count = math.ceil(math.prod(shape) / view_count)
+    indices = torch.cat([torch.randperm(view_count) for _ in range(epoch_count)])
+    return indices[: math.prod(shape)].reshape(shape)
 
 
-def center_tokens(tokens: torch.Tensor) -> torch.Tensor:
-    """Removes the component that all photos share, which would dominate a cosine loss."""
-    class_tokens, patch_tokens = tokens[:, :1], tokens[:, 1:]
-    return torch.cat([part - part.mean(dim=(0, 1)) for part in (class_tokens, patch_tokens)], dim=1)
-
-
-def compute_token_loss(
-    output: StudentOutput, teacher_tokens: torch.Tensor, transforms: torch.Tensor
-) -> torch.Tensor:
-    patch_grid = teacher_tokens[:, 1:].transpose(1, 2).unflatten(2, (teacher.GRID_SIZE, -1))
-    patch_targets = functional.adaptive_avg_pool2d(
-        apply_transforms(patch_grid, transforms), FEATURE_GRID_SIZE
-    )
-    class_similarity = functional.cosine_similarity(output.class_token, teacher_tokens[:, 0])
-    patch_similarity = functional.cosine_similarity(output.patch_tokens, patch_targets)
-    return 2 - class_similarity.mean() - patch_similarity.mean()
+def average_weights(replicas: list[Replica]) -> None:
+    for tensors in zip(*(replica.state_dict().values() for replica in replicas), strict=True):
+        mean = sum(tensors) / len(tensors)
+        for tensor in tensors:
+            tensor.copy_(mean)

@@ -1,3 +1,5 @@
+from concurrent.futures import ThreadPoolExecutor
+
 import numpy as np
 import torch
 from PIL import Image
@@ -7,7 +9,12 @@ from torch.nn import functional
 from recognition.labelled_photos import LabelledPhoto
 from recognition.preprocessing import convert_to_model_input
 from training.onnx_export import create_session
-from training.student import Student
+from training.student import FEATURE_WIDTH, Student, apply_attention
+from training.teacher import TOKEN_WIDTH
+
+THREAD_COUNT = 2
+# Class token, attended patch token, max-pooled features, square root of the carbohydrate.
+FEATURE_PART_WIDTHS = [TOKEN_WIDTH, TOKEN_WIDTH, FEATURE_WIDTH, 1]
 
 
 class Encoder(nn.Module):
@@ -21,16 +28,19 @@ class Encoder(nn.Module):
         output = self.student(self.student.stem(pixels))
         parts = [
             output.class_token,
-            output.patch_tokens.mean(dim=(2, 3)),
+            apply_attention(output.patch_tokens, output.attention),
             output.feature_map.amax(dim=(2, 3)),
         ]
-        return torch.cat([functional.normalize(part) for part in parts], dim=1)
+        return torch.cat(
+            [*map(functional.normalize, parts), output.carbs_g.sqrt().unsqueeze(1)], dim=1
+        )
 
 
 def compute_features(encoder: Encoder, photos: list[LabelledPhoto]) -> torch.Tensor:
     session = create_session(encoder)
-    rows = [
-        session.run(None, {"pixels": convert_to_model_input(Image.open(photo.path))})[0]
-        for photo in photos
-    ]
-    return torch.from_numpy(np.concatenate(rows))
+
+    def encode_photo(photo: LabelledPhoto) -> np.ndarray:
+        return session.run(None, {"pixels": convert_to_model_input(Image.open(photo.path))})[0]
+
+    with ThreadPoolExecutor(THREAD_COUNT) as pool:
+        return torch.from_numpy(np.concatenate(list(pool.map(encode_photo, photos))))

@@ -28,8 +28,7 @@ def convert_to_onnx(module: nn.Module, output_names: list[str]) -> onnx.ModelPro
 def create_session(module: nn.Module) -> onnxruntime.InferenceSession:
     """Compiles `module` for onnxruntime, which runs it on a CPU faster than PyTorch does."""
     options = onnxruntime.SessionOptions()
-    options.intra_op_num_threads = torch.get_num_threads()
-    options.add_session_config_entry("session.intra_op.allow_spinning", "0")
+    options.intra_op_num_threads = 1
     model = convert_to_onnx(module, ["output"])
     return onnxruntime.InferenceSession(model.SerializeToString(), options)
 

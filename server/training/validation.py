@@ -1,12 +1,16 @@
 """Measures the model on held-out photos."""
 
 from dataclasses import replace
+from itertools import compress
 from statistics import fmean
+
+import numpy as np
 
 from recognition import metrics
 from recognition.labelled_photos import LabelledPhoto
 from recognition.meal_composition import ModelMetadata, Prediction, compose_meal
 from recognition.metrics import PhotoResult, compute_mean, compute_percent
+from recognition.onnx_recognizer import OnnxCarbRecognizer
 from training.calibration import calibrate_range_offsets
 from training.dataset import PHONE_SET_NAME
 
@@ -53,6 +57,7 @@ def build_report(
         ]
         if training_carbs_g:
             report[set_name] |= measure_amounts(set_results, fmean(training_carbs_g))
+    report[PHONE_SET_NAME] |= measure_repeat_meals(select_set(results, PHONE_SET_NAME))
     return report
 
 
@@ -90,4 +95,20 @@ def measure_amounts(results: list[PhotoResult], training_mean_g: float) -> Figur
             [error < -LARGE_ERROR_G for error in errors_g]
         ),
         "largeMealBiasG": compute_mean(metrics.compute_carb_errors_g(large_meals)),
+    }
+
+
+def measure_repeat_meals(results: list[PhotoResult]) -> Figures:
+    """Compares the model with reusing the label of the participant's most similar other photo."""
+    embeddings = np.array([result.recognition.embedding for result in results])
+    groups = np.array([result.photo.group for result in results])
+    labels_g = np.array([result.photo.carbs_g for result in results])
+    similarities = np.where(groups[:, np.newaxis] == groups, embeddings @ embeddings.T, 0)
+    np.fill_diagonal(similarities, 0)
+    is_matched = similarities.max(axis=1) >= OnnxCarbRecognizer.repeat_meal_similarity
+    reuse_errors_g = np.abs(labels_g[similarities.argmax(axis=1)] - labels_g)
+    return {
+        "repeatMealPercent": compute_percent(is_matched.tolist()),
+        "repeatMealReuseMaeG": compute_mean(reuse_errors_g[is_matched].tolist()),
+        "repeatMealModelMaeG": metrics.compute_carbs_mae_g(list(compress(results, is_matched))),
     }

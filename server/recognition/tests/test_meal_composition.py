@@ -57,9 +57,15 @@ def test_likeliest_food_is_listed_when_none_is_confident():
 
 
 def test_carbohydrate_food_is_added_when_confident_foods_cannot_supply_the_total():
-    recognition = compose(carb_shares={PORK: 0.2, RICE: 0.05}, total_carbs_g=42)
+    recognition = compose(carb_shares={PORK: 0.2, RICE: 0.12}, total_carbs_g=42)
 
     assert get_grams_by_food(recognition) == {RICE: 150, PORK: 120}
+
+
+def test_unlikely_food_is_not_added_to_supply_the_total():
+    recognition = compose(carb_shares={PORK: 0.2, RICE: 0.05}, total_carbs_g=42)
+
+    assert get_grams_by_food(recognition) == {PORK: 120}
 
 
 def test_zero_total_leaves_a_positive_amount():

@@ -37,3 +37,10 @@ def test_range_contains_the_total_of_the_items(recognizer, monkeypatch):
 
     low_g, high_g = recognition.carbs_range_g
     assert low_g <= meal_composition.sum_carbs_g(recognition.items) < high_g
+
+
+@pytest.mark.parametrize("color", ["black", "white", "gray", "saddlebrown"])
+def test_blank_photo_has_no_items(recognizer, color):
+    recognition = recognizer.recognize_meal(Image.new("RGB", (640, 480), color))
+
+    assert recognition.items == []
