@@ -49,7 +49,13 @@ export function TabNavigator() {
     tabBarIcon: ({ focused }) => <TabIcon routeName={route.name} focused={focused} />,
     tabBarActiveTintColor: colors.primary,
     tabBarInactiveTintColor: colors.textMuted,
-    tabBarBadgeStyle: { backgroundColor: colors.danger, color: colors.onTone },
+    tabBarBadgeStyle: {
+      ...typography.small,
+      lineHeight: 18,
+      end: -9,
+      backgroundColor: colors.danger,
+      color: colors.onTone,
+    },
     tabBarAllowFontScaling: false,
     tabBarLabelPosition: 'below-icon',
     // The negative margin lets a long label use its item's padding on a narrow phone.

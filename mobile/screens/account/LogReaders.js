@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import { useGetSharingQuery } from '../../api/profilesApi';
 import { Avatar } from '../../components/Avatar';
-import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { QueryState } from '../../components/QueryState';
 import { SectionHeader } from '../../components/SectionHeader';
 import { ListSkeleton } from '../../components/Skeleton';
 import { joinDetails } from '../../locales/formatters';
+import { ListSection } from '../me/ListSection';
 import { InvitationList } from '../profiles/sharing/InvitationList';
 import { MemberList } from '../profiles/sharing/MemberList';
 
@@ -16,7 +16,7 @@ function CareTeamList({ careTeam, isShared }) {
   const { t } = useTranslation();
   const access = isShared ? t('profiles.roles.viewer') : t('account.privacy.notShared');
   return (
-    <ListCard>
+    <ListSection title={t('account.privacy.careTeam')}>
       {careTeam.map(({ id, displayName, staffKind }) => (
         <ListRow
           key={id}
@@ -25,7 +25,7 @@ function CareTeamList({ careTeam, isShared }) {
           subtitle={joinDetails([t(`common.staffKinds.${staffKind}`), access])}
         />
       ))}
-    </ListCard>
+    </ListSection>
   );
 }
 
@@ -38,14 +38,14 @@ export function LogReaders({ profile }) {
       <QueryState query={query} skeleton={<ListSkeleton rowCount={2} />}>
         {({ caregivers, careTeam, invitations }) => (
           <>
-            {careTeam.length > 0 && (
-              <CareTeamList careTeam={careTeam} isShared={profile.shareLogWithCareTeam} />
-            )}
             <MemberList profile={profile} caregivers={caregivers} />
-            <Notice icon="lock-closed" message={t('account.privacy.nobodyElse')} />
             {invitations.length > 0 && (
               <InvitationList profileId={profile.id} invitations={invitations} />
             )}
+            {careTeam.length > 0 && (
+              <CareTeamList careTeam={careTeam} isShared={profile.shareLogWithCareTeam} />
+            )}
+            <Notice icon="lock-closed" message={t('account.privacy.nobodyElse')} />
           </>
         )}
       </QueryState>
