@@ -2,7 +2,7 @@
 export const MODEL_CREDITS = {
   photos: [
     { name: 'Nutrition5k', author: 'Thames et al., 2021', licence: 'CC BY 4.0' },
-    { name: 'SNAPMe', author: 'Larke et al., USDA, 2023', licence: 'CC BY-SA 4.0' },
+    { name: 'SNAPMe', author: 'Chin et al., USDA', licence: 'CC BY-SA 4.0' },
     { name: 'Grocery Store Dataset', author: 'Klasson et al., 2019', licence: 'MIT' },
     { name: 'VLM Food Benchmark', author: 'Marchetti et al., 2026', licence: 'CC BY 4.0' },
     { name: 'HowToCook', licence: 'Unlicense' },
