@@ -10,7 +10,7 @@ async function listServerEntries(account) {
 /** Reconnecting starts a sync, which otherwise runs once a minute. */
 async function reconnect(page) {
   await page.context().setOffline(true);
-  await expect(getText(page, 'Offline. You can keep logging.')).toBeVisible();
+  await expect(getText(page, 'You’re offline')).toBeVisible();
   await page.context().setOffline(false);
 }
 

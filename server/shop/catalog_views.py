@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from django.db.models import QuerySet
-from django.http import FileResponse
+from django.http import HttpResponse
 from django.shortcuts import get_object_or_404
 from django_filters.rest_framework import CharFilter, DjangoFilterBackend, FilterSet
 from djangorestframework_camel_case.parser import CamelCaseMultiPartParser
@@ -52,7 +52,7 @@ class ProductView(RetrieveAPIView):
 
 class ProductImageView(APIView):
     @extend_schema(responses={(200, "image/jpeg"): OpenApiTypes.BINARY})
-    def get(self, request: Request, id: UUID) -> FileResponse:
+    def get(self, request: Request, id: UUID) -> HttpResponse:
         """Also serves the picture of an inactive product, which carts and orders still show."""
         return build_image_response(get_object_or_404(Product, id=id).image)
 
