@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux';
 
 import { ProfileGuard } from './ProfileGuard';
 import { STACK_ROUTES } from './routes';
+import { ACCOUNT_ROUTES } from './routes/account';
 import { TabNavigator } from './TabNavigator';
 import { DisclaimerScreen } from '../screens/auth/DisclaimerScreen';
 import { SignInCodeScreen } from '../screens/auth/SignInCodeScreen';
@@ -26,6 +27,7 @@ const ROUTES_BY_STAGE = {
   profileSetup: [
     { name: 'ProfileSetup', component: ProfileSetupScreen },
     { name: 'JoinFirstProfile', component: JoinProfileScreen },
+    ...ACCOUNT_ROUTES,
   ],
   // An expired session signs in again without leaving the app.
   main: [{ name: 'Tabs', component: TabNavigator }, ...STACK_ROUTES, ...SIGN_IN_ROUTES],
