@@ -88,8 +88,8 @@ export function ImportResult({ profile, addedEntries, skippedCounts, onResume })
           message={t('devices.result.message', textOptions)}
         />
       )}
-      {addedEntries.length > 0 && <LatestEntries entries={addedEntries} profile={profile} />}
       <SkippedCounts skippedCounts={skippedCounts} />
+      {addedEntries.length > 0 && <LatestEntries entries={addedEntries} profile={profile} />}
     </>
   );
 }
