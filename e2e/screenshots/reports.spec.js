@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 
 import {
@@ -8,7 +9,7 @@ import {
   saveScreenshot,
   stallRequests,
 } from '../support/actions';
-import { createPatientAccount, uploadEntries } from '../support/api';
+import { callApi, createPatientAccount, uploadEntries } from '../support/api';
 import {
   createConsultingFamily,
   createDoctor,
@@ -74,6 +75,8 @@ test('export with sensor data and a care plan', async ({ page }) => {
   const doctor = await createDoctor();
   const family = await createConsultingFamily(doctor, { profile: { name: '王小明' } });
   const plan = await startCarePlan(doctor, family, 'Fewer night lows.\n每周两次在 03:00 测血糖。');
+  const body = { id: randomUUID(), notes: 'Reviewed injection sites and the sick-day plan.' };
+  await callApi('POST', `/care-plans/${plan.id}/check-ins`, { account: doctor, body });
   await runCareJobs(plan, 31);
   await uploadDays(family, 30, (daysAgo) => [
     ...buildSensorDay(daysAgo, (hour) => simulateGlucoseMmol(daysAgo, hour)).slice(

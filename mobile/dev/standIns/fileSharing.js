@@ -1,5 +1,7 @@
 import { recordNativeCall } from './nativeCalls';
 
+const FULL_SIZE_WINDOW_WIDTH = 900;
+
 function createElement(tagName, properties, children = []) {
   const element = Object.assign(document.createElement(tagName), properties);
   element.append(...children);
@@ -11,9 +13,9 @@ function openShareDialog(fileName, action, content = []) {
   recordNativeCall('shareFile', fileName);
   const toolbar = createElement(
     'form',
-    { method: 'dialog', style: 'display: flex; gap: 12px; align-items: center' },
+    { method: 'dialog', style: 'display: flex; flex-wrap: wrap; gap: 12px; align-items: center' },
     [
-      createElement('b', { style: 'flex: 1; overflow-wrap: anywhere' }, [fileName]),
+      createElement('b', { style: 'flex: auto; overflow-wrap: anywhere' }, [fileName]),
       action,
       createElement('button', {}, ['Close']),
     ],
@@ -32,7 +34,8 @@ function openShareDialog(fileName, action, content = []) {
 
 export const fileSharing = {
   sharePdf(fileName, html) {
-    const style = 'width: 100%; height: 80vh; margin-top: 12px; border: 0; background: white';
+    const zoom = Math.min(1, window.innerWidth / FULL_SIZE_WINDOW_WIDTH);
+    const style = `width: 100%; aspect-ratio: 1; margin-top: 12px; border: 0; zoom: ${zoom}`;
     const frame = createElement('iframe', { title: fileName, srcdoc: html, style });
     const onclick = () => frame.contentWindow.print();
     const button = createElement('button', { type: 'button', onclick }, ['Print or save as PDF']);

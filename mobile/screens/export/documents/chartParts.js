@@ -16,14 +16,14 @@ export function renderTargetBand(plot, { targetLow, targetHigh }) {
 export function renderGrid({ left, right, top, bottom, scaleX }, hours) {
   const lines = hours.map((hour) => `M${scaleX(hour)} ${top}V${bottom}`);
   return markup`<path d="M${left} ${top}H${right}V${bottom}H${left}z${lines}" fill="none"
-    stroke="${LIGHT_COLORS.inputBorder}" stroke-width="0.3"/>`;
+    stroke="${LIGHT_COLORS.inputBorder}" stroke-opacity="0.3"/>`;
 }
 
 /** Labels the ascending `ticks`. A label moves up if a narrow target leaves it no room. */
 export function renderGlucoseLabels(plot, ticks) {
-  return ticks.map(({ value, label }, index) => {
-    const maxY = index === 0 ? Infinity : plot.scaleY(ticks[index - 1].value) - LABEL_HEIGHT;
-    const y = Math.min(plot.scaleY(value), maxY);
+  let y = Infinity;
+  return ticks.map(({ value, label }) => {
+    y = Math.min(plot.scaleY(value), y - LABEL_HEIGHT);
     return markup`<text x="${plot.left - 4}" y="${y}" dy="0.35em" text-anchor="end">${label}</text>`;
   });
 }

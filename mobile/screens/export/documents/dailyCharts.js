@@ -49,8 +49,8 @@ function renderDay({ t, profile }, plot, day, readings = []) {
   const { inRangePercent } = computeGlucoseStatistics(readings, profile);
   const meterReadings = readings.filter((reading) => !isSensorReading(reading));
   return [
-    markup`<text y="9">${formatDay(t, day)}</text>
-      <text x="${plot.right - 2}" y="9" text-anchor="end" font-weight="700">${formatTimeInRange(inRangePercent)}</text>`,
+    markup`<text y="9">${formatDay(t, day)}
+      <tspan dx="2" font-weight="700">${formatTimeInRange(inRangePercent)}</tspan></text>`,
     renderTargetBand(plot, profile),
     renderGrid(plot, [12]),
     renderSensorLine(plot, locateReadings(plot, readings.filter(isSensorReading), profile)),

@@ -1,11 +1,18 @@
 import { renderDailyCharts } from './dailyCharts';
 import { renderBands, renderStatistics } from './keyFigures';
-import { renderCaution, renderDocument, renderSection, renderTable } from './layout';
+import { renderCaution, renderDocument, renderFacts, renderSection, renderTable } from './layout';
 import { renderLogbook } from './logbook';
 import { renderOverlayChart } from './overlayChart';
+import { computeDailyAverage } from '../../../domain/glucose/totals';
 import { formatGlucose } from '../../../domain/glucose/units';
+import { roundToDecimals } from '../../../domain/numbers';
 import { loadGlucoseReport, MAX_DETAIL_DAY_COUNT } from '../../../domain/reports/glucoseReport';
 import { markup } from '../../../domain/reports/markup';
+import {
+  formatCarbsQuantity,
+  formatInsulinQuantity,
+  joinQuantity,
+} from '../../../locales/entryFormatters';
 import { formatHour, joinDetails } from '../../../locales/formatters';
 import { formatCount } from '../reportFormatters';
 
@@ -42,6 +49,25 @@ function renderMealContexts({ t, profile: { unit } }, mealContexts) {
   );
 }
 
+function renderDailyAverages({ t }, dailyTotals) {
+  const facts = [
+    [
+      t('analysis.totals.insulin'),
+      'insulinUnits',
+      (units) => formatInsulinQuantity(t, roundToDecimals(units, 1)),
+    ],
+    [t('analysis.totals.carbs'), 'carbsG', (grams) => formatCarbsQuantity(t, Math.round(grams))],
+  ].flatMap(([label, field, formatQuantity]) => {
+    const { average, dayCount } = computeDailyAverage(dailyTotals, field);
+    if (dayCount === 0) return [];
+    const amount = joinQuantity(formatQuantity(average));
+    return [[label, t('analysis.totals.average', { amount, count: dayCount })]];
+  });
+  return (
+    facts.length > 0 && renderSection({ title: t('reports.dailyAverages') }, renderFacts(facts))
+  );
+}
+
 /** Resolves to the HTML of a glucose report. `context.period` must have a reading. */
 export async function buildGlucoseReportHtml(repository, context) {
   const { t } = context;
@@ -61,6 +87,7 @@ export async function buildGlucoseReportHtml(repository, context) {
       ${renderPatterns(context, analysis.patterns)}
       <div class="newPage">
         ${renderMealContexts(context, analysis.mealContexts)}
+        ${renderDailyAverages(context, analysis.dailyTotals)}
         ${hasOmittedDays && renderCaution(detailLimit)}
         ${renderDailyCharts(context, detailDays)}
         ${renderLogbook(context, detailDays)}

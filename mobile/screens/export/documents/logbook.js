@@ -68,7 +68,8 @@ function renderDay(context, { day, entries }) {
   const notes = entries
     .filter((entry) => entry.note)
     .map(
-      (entry) => markup`<p class="note"><time>${formatEntryTime(entry)}</time> ${entry.note}</p>`,
+      (entry) =>
+        markup`<p class="note"><time>${formatDay(t, day, 'short')} ${formatEntryTime(entry)}</time> ${entry.note}</p>`,
     );
   // A block, not a table row: WebKit splits rows across pages whatever their break-inside.
   return markup`<div class="logDay">

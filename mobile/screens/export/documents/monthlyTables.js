@@ -1,5 +1,5 @@
 import { renderEmptyMessage, renderSection, renderTable } from './layout';
-import { formatDecimal } from '../../../domain/numbers';
+import { roundToDecimals } from '../../../domain/numbers';
 import { markup } from '../../../domain/reports/markup';
 import { formatGlucoseQuantity, formatInsulinQuantity } from '../../../locales/entryFormatters';
 import {
@@ -56,7 +56,7 @@ export function renderMonthlyInsulin({ t }, record) {
   const formatUnits = (units) =>
     units > 0 ? formatInsulinQuantity(t, units).value : MISSING_VALUE;
   const formatAverage = ({ average }, decimalCount) =>
-    average === null ? MISSING_VALUE : formatDecimal(average, decimalCount);
+    average === null ? MISSING_VALUE : roundToDecimals(average, decimalCount).toFixed(decimalCount);
   const table = renderMonthlyTable(t, record, {
     hasData: ({ totals }) => totals.insulinUnits > 0 || totals.carbsG > 0,
     emptyMessage: t('reports.record.insulin.empty'),

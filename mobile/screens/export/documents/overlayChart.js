@@ -13,7 +13,9 @@ import {
   buildOverlaySeries,
   createPlot,
 } from '../../../domain/glucose/chartGeometry';
+import { BAND_LIMITS_MGDL, classifyAgainstTarget } from '../../../domain/glucose/classification';
 import { listGlucoseValues } from '../../../domain/glucose/statistics';
+import { convertMgdlToMmol, formatGlucose } from '../../../domain/glucose/units';
 import { markup } from '../../../domain/reports/markup';
 import { CONTENT_WIDTH_PX } from '../../../domain/reports/page';
 import { formatHour, joinDetails } from '../../../locales/formatters';
@@ -55,9 +57,20 @@ function renderPercentiles(plot, hourlyPercentiles, { targetLow, targetHigh }) {
     stroke="${LIGHT_COLORS.text}" stroke-width="2.5" stroke-linejoin="round"/>`;
 }
 
-function renderAxes(plot, glucoseAxis) {
-  const targetLines = glucoseAxis.targetRange.map(
-    (value) => `M${plot.left} ${plot.scaleY(value)}H${plot.right}`,
+/** Returns ticks at the very low and very high limits, where they are outside the target. */
+function listLimitTicks(profile) {
+  return [BAND_LIMITS_MGDL.veryLow, BAND_LIMITS_MGDL.veryHigh]
+    .map(convertMgdlToMmol)
+    .filter((value) => classifyAgainstTarget(value, profile) !== 'inRange')
+    .map((value) => ({ value, label: formatGlucose(value, profile.unit) }));
+}
+
+function renderAxes(plot, glucoseAxis, profile) {
+  const buildLine = (value) => `M${plot.left} ${plot.scaleY(value)}H${plot.right}`;
+  const targetLines = glucoseAxis.targetRange.map(buildLine);
+  const limitTicks = listLimitTicks(profile);
+  const ticks = [...glucoseAxis.ticks, ...limitTicks].sort(
+    (first, second) => first.value - second.value,
   );
   const hourLabels = TICK_HOURS.map(
     (hour) => markup`<text x="${plot.scaleX(hour)}" y="${plot.bottom + 14}"
@@ -66,7 +79,9 @@ function renderAxes(plot, glucoseAxis) {
   return [
     renderGrid(plot, TICK_HOURS),
     markup`<path d="${targetLines}" stroke="${LIGHT_COLORS.inRange}"/>`,
-    renderGlucoseLabels(plot, glucoseAxis.ticks),
+    markup`<path d="${limitTicks.map(({ value }) => buildLine(value))}"
+      stroke="${LIGHT_COLORS.inputBorder}" stroke-dasharray="2 4"/>`,
+    renderGlucoseLabels(plot, ticks),
     hourLabels,
   ];
 }
@@ -102,7 +117,7 @@ export function renderOverlayChart({ t, profile }, { hourlyPercentiles, readings
   ]);
   return renderSection({ title, subtitle }, [
     markup`<svg role="img" aria-label="${title}" width="${LAYOUT.width}" height="${LAYOUT.height}">
-      ${series}${renderAxes(plot, glucoseAxis)}
+      ${series}${renderAxes(plot, glucoseAxis, profile)}
     </svg>`,
     hourlyPercentiles && renderLegend(t),
   ]);

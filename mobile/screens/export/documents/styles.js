@@ -55,14 +55,16 @@ th, td { padding: 3px 6px; text-align: right; border-bottom: 1px solid ${COLORS.
 th:first-child, td:first-child { text-align: left; }
 .week { padding-top: 6px; break-inside: avoid; }
 .week text { font-size: 9px; }
-.logDay { border-bottom: 1px solid ${COLORS.inputBorder}; font-size: 10px; break-inside: avoid; }
+.logDay { border-bottom: 1px solid ${COLORS.inputBorder}; font-size: 10px; }
 .logDay small { font-size: 9px; }
-.logDay .note { padding: 2px 5px 2px 98px; }
-.logRow { display: flex; }
+.logDay .note { padding: 2px 5px; border-top: 1px solid ${COLORS.border}; }
+.logRow { display: flex; break-inside: avoid; }
 .logRow > * { flex: 1; padding: 3px 5px; border-left: 1px solid ${COLORS.border}; }
 .logRow > :first-child { flex: 0 0 92px; border: 0; background: ${COLORS.neutralTint}; }
+.logRow > :nth-child(2) { flex: 0 0 104px; }
 .logRow p { padding-left: 28px; text-indent: -28px; }
-.logRow span { display: inline-block; text-indent: 0; }
+.logRow span { display: inline-block; text-indent: 0; vertical-align: top; }
+.logRow span:not(:last-child) { margin-right: 3px; }
 .logHeader { background: ${COLORS.neutralTint}; break-after: avoid; }
 .event { padding: 5px 12px; border-bottom: 1px solid ${COLORS.border}; break-inside: avoid; }
 .muted, time { color: ${COLORS.textMuted}; }
