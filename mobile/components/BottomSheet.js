@@ -1,5 +1,6 @@
+import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -33,6 +34,12 @@ export function BottomSheet({
     marginTop: insets.top + SPACING.xl,
     paddingBottom: Math.max(insets.bottom, SPACING.lg),
   };
+
+  // KeyboardAvoidingView ignores a keyboard that was open before it mounted.
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+
   return (
     <Portal>
       <Modal
@@ -42,7 +49,11 @@ export function BottomSheet({
         style={styles.modal}
         contentContainerStyle={styles.modalContent}
       >
-        <KeyboardAvoidingView behavior="padding" style={styles.modalContent}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={SPACING.lg - sheetStyle.paddingBottom}
+          style={styles.container}
+        >
           <Pressable
             accessible={false}
             focusable={false}
@@ -81,7 +92,9 @@ export function BottomSheet({
 const styles = StyleSheet.create({
   modal: { marginTop: 0, marginBottom: 0 },
   // Full height, because KeyboardAvoidingView measures itself against the top of its parent.
-  modalContent: { flex: 1, justifyContent: 'flex-end' },
+  // Not `flex: 1`: on iOS, Paper's inner layer then has no height and the sheet is invisible.
+  modalContent: { height: '100%' },
+  container: { flex: 1, justifyContent: 'flex-end' },
   backdrop: { position: 'absolute', inset: 0 },
   sheet: { flexShrink: 1, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
   titleRow: { paddingLeft: SPACING.lg, paddingRight: SPACING.sm, paddingTop: SPACING.md },
