@@ -1,5 +1,6 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { Icon } from './Icon';
 import { Row } from './Layout';
@@ -23,10 +24,13 @@ export function Notice({ message, icon = 'information-circle', tone = 'neutral',
 /** Shows why an action failed, or nothing if `error` is unset. */
 export function ErrorNotice({ error }) {
   const { t } = useTranslation();
-  if (!error) return null;
-  return (
-    <Notice role="alert" tone="danger" icon="alert-circle" message={getErrorMessage(t, error)} />
-  );
+  const message = error ? getErrorMessage(t, error) : null;
+  // VoiceOver and TalkBack do not announce a view for its alert role.
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+  if (!message) return null;
+  return <Notice role="alert" tone="danger" icon="alert-circle" message={message} />;
 }
 
 const styles = StyleSheet.create({

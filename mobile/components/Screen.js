@@ -34,6 +34,8 @@ export function Screen({ header, footer, floatingButton, children }) {
     // Android draws edge to edge and does not resize for the keyboard, so it needs padding too.
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the bottom inset, so the footer's padding for it goes behind it.
+      keyboardVerticalOffset={footer ? SPACING.md - footerStyle.paddingBottom : 0}
       style={[styles.fill, { backgroundColor: colors.background }]}
     >
       {header ?? <View style={{ height: insets.top }} />}

@@ -29,21 +29,27 @@ export function ScrollBody({ onRefresh, children }) {
     return () => subscription.remove();
   }, []);
 
+  function handleResize() {
+    if (Keyboard.isVisible()) revealFocusedField(scrollViewRef.current, viewportRef.current);
+  }
+
+  // On Android the body shrinks only after keyboardDidShow.
+  function handleLayout({ nativeEvent }) {
+    viewportRef.current.height = nativeEvent.layout.height;
+    handleResize();
+  }
+
   return (
     <ScrollView
       ref={scrollViewRef}
       contentContainerStyle={useScreenContentStyle()}
       refreshControl={useRefreshControl(onRefresh)}
       keyboardShouldPersistTaps="handled"
-      onLayout={({ nativeEvent }) => {
-        viewportRef.current.height = nativeEvent.layout.height;
-      }}
+      onLayout={handleLayout}
       onScroll={({ nativeEvent }) => {
         viewportRef.current.offset = nativeEvent.contentOffset.y;
       }}
-      onContentSizeChange={() => {
-        if (Keyboard.isVisible()) revealFocusedField(scrollViewRef.current, viewportRef.current);
-      }}
+      onContentSizeChange={handleResize}
       scrollEventThrottle={50}
     >
       {children}

@@ -8,7 +8,8 @@ export function SwitchRow({ value, onValueChange, disabled, ...rowProps }) {
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          // The native Switch ignores aria-label.
+          accessibilityLabel={rowProps.title}
           value={value}
           onValueChange={onValueChange}
           disabled={disabled}

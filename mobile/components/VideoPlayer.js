@@ -67,7 +67,7 @@ function Playback({ url, shouldAutoplay }) {
         <ActivityIndicator
           size="large"
           color={colors.onHeader}
-          aria-label={t('learn.video.loading')}
+          accessibilityLabel={t('learn.video.loading')}
           style={styles.spinner}
         />
       )}

@@ -9,6 +9,7 @@ import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
 import { useTheme } from './ThemeProvider';
+import { useKeyboardHeight } from './useKeyboardHeight';
 import { BUTTON_HEIGHT, FLOATING_SHADOW, RADIUS, SPACING } from '../constants/theme';
 import { getErrorMessage } from '../locales/errorMessages';
 
@@ -16,6 +17,8 @@ const SHORT_DURATION_MS = 2500;
 const LONG_DURATION_MS = 7000;
 // Clears the tab bar and a floating button.
 const BOTTOM_CLEARANCE = 148;
+// Clears the footer above an open keyboard.
+const KEYBOARD_CLEARANCE = 90;
 
 function ToastCard({ isVisible, type, text1, props: { action }, hide }) {
   const { colors } = useTheme();
@@ -51,7 +54,9 @@ const renderToast = (props) => <ToastCard {...props} />;
 const TOAST_CONFIG = { success: renderToast, error: renderToast };
 
 export function ToastHost() {
-  const bottomOffset = useSafeAreaInsets().bottom + BOTTOM_CLEARANCE;
+  // The library avoids the keyboard on iOS only.
+  const clearance = Math.max(BOTTOM_CLEARANCE, useKeyboardHeight() + KEYBOARD_CLEARANCE);
+  const bottomOffset = useSafeAreaInsets().bottom + clearance;
   return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={bottomOffset} />;
 }
 

@@ -16,6 +16,12 @@ import { selectProfiles, selectUser, selectUserId } from '../store/sessionSlice'
 
 const Stack = createNativeStackNavigator();
 
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // iOS 26 otherwise goes back on a swipe anywhere, such as a drag along a chart.
+  fullScreenGestureEnabled: false,
+};
+
 const SIGN_IN_ROUTES = [
   { name: 'SignIn', component: SignInScreen },
   { name: 'SignInCode', component: SignInCodeScreen },
@@ -47,7 +53,7 @@ export function RootNavigator() {
   useAccessEndedToast();
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false }}
+      screenOptions={SCREEN_OPTIONS}
       screenLayout={(props) => <ProfileGuard {...props} />}
     >
       <Stack.Group navigationKey={`${stage}:${userId}`}>
