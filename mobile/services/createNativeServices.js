@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
+import { parseApiBaseUrl } from './apiBaseUrl';
 import { appState } from './appState';
 import { backgroundSync } from './backgroundSync';
 import { bluetooth } from './bluetooth';
@@ -21,7 +22,7 @@ import { webSocket } from './webSocket';
 
 export function createNativeServices() {
   return {
-    apiBaseUrl: process.env.EXPO_PUBLIC_API_URL,
+    apiBaseUrl: parseApiBaseUrl(process.env.EXPO_PUBLIC_API_URL),
     appState,
     asyncStorage: AsyncStorage,
     backgroundSync,

@@ -1,10 +1,13 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import { network } from './network';
 
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+
+const [, handleAppStateChange] = AppState.addEventListener.mock.lastCall;
 
 test.each([
   [true, true],
@@ -17,4 +20,12 @@ test.each([
   NetInfo.addEventListener.mock.lastCall[0]({ isConnected });
 
   expect(listener).toHaveBeenCalledWith(expected);
+});
+
+test('returning to the foreground reads the connectivity again', () => {
+  handleAppStateChange('background');
+
+  handleAppStateChange('active');
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });
