@@ -5,15 +5,15 @@ import socket
 import subprocess
 import sys
 import time
-from collections.abc import Iterator
-from contextlib import contextmanager, suppress
+from collections.abc import Callable, Iterator
+from contextlib import contextmanager
 from urllib.parse import quote
 
 import httpx
 from django.conf import settings
 from django.db import connection
 
-START_TIMEOUT_SECONDS = 120
+WAIT_TIMEOUT_SECONDS = 120
 REDIS_URL = os.environ.get("REDIS_URL", "redis://127.0.0.1:6379/15")
 
 
@@ -47,11 +47,14 @@ def find_free_port() -> int:
 
 
 @contextmanager
-def run_production_process(*module_arguments: str) -> Iterator[subprocess.Popen[bytes]]:
+def run_production_process(
+    *module_arguments: str, is_quiet: bool = False
+) -> Iterator[subprocess.Popen[bytes]]:
     process = subprocess.Popen(
         [sys.executable, "-m", *module_arguments],
         cwd=settings.BASE_DIR,
         env=build_production_environment(),
+        stderr=subprocess.DEVNULL if is_quiet else None,
     )
     try:
         yield process
@@ -62,7 +65,7 @@ def run_production_process(*module_arguments: str) -> Iterator[subprocess.Popen[
 
 @contextmanager
 def run_production_server(
-    port: int, *, process_count: int = 1
+    port: int, *, process_count: int = 1, is_quiet: bool = False
 ) -> Iterator[subprocess.Popen[bytes]]:
     options = [
         f"--port={port}",
@@ -70,16 +73,23 @@ def run_production_server(
         "--log-level=error",
         "--lifespan=off",
     ]
-    with run_production_process("uvicorn", "config.asgi:application", *options) as process:
-        wait_until_healthy(port)
+    with run_production_process(
+        "uvicorn", "config.asgi:application", *options, is_quiet=is_quiet
+    ) as process:
+        wait_until(lambda: is_healthy(port), f"the server on port {port}")
         yield process
 
 
-def wait_until_healthy(port: int) -> None:
-    deadline = time.monotonic() + START_TIMEOUT_SECONDS
-    while time.monotonic() < deadline:
-        with suppress(httpx.TransportError):
-            if httpx.get(f"http://127.0.0.1:{port}/health").is_success:
-                return
+def is_healthy(port: int) -> bool:
+    try:
+        return httpx.get(f"http://127.0.0.1:{port}/health").is_success
+    except httpx.TransportError:
+        return False
+
+
+def wait_until(condition: Callable[[], bool], description: str) -> None:
+    deadline = time.monotonic() + WAIT_TIMEOUT_SECONDS
+    while not condition():
+        if time.monotonic() > deadline:
+            raise TimeoutError(f"Waited {WAIT_TIMEOUT_SECONDS} s for {description}")
         time.sleep(0.2)
-    raise TimeoutError(f"Server on port {port} was not healthy in {START_TIMEOUT_SECONDS} s")

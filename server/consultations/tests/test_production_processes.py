@@ -2,7 +2,6 @@
 
 import json
 import os
-import time
 import uuid
 from datetime import timedelta
 
@@ -20,10 +19,10 @@ from consultations.tests.factories import ConsultationFactory
 from consultations.tests.helpers import build_message_body
 from dev.production_processes import (
     REDIS_URL,
-    START_TIMEOUT_SECONDS,
     find_free_port,
     run_production_process,
     run_production_server,
+    wait_until,
 )
 
 
@@ -44,12 +43,6 @@ pytestmark = [
 
 def build_proxied_headers(user):
     return {"Authorization": f"Bearer {AccessToken.for_user(user)}", "X-Forwarded-Proto": "https"}
-
-
-def wait_until(is_satisfied):
-    deadline = time.monotonic() + START_TIMEOUT_SECONDS
-    while not is_satisfied() and time.monotonic() < deadline:
-        time.sleep(0.2)
 
 
 def test_message_crosses_server_processes(consultation, owner, staff_user):
@@ -87,6 +80,6 @@ def test_celery_worker_runs_escalation_job():
         Celery(broker=REDIS_URL, set_as_current=False) as producer,
     ):
         producer.send_task(task_name, queue=queue)
-        wait_until(escalated.exists)
+        wait_until(escalated.exists, "the escalation")
 
     assert list(escalated) == [waiting]
