@@ -1,16 +1,8 @@
 from calendar import monthrange
 from datetime import date, timedelta
-from zoneinfo import ZoneInfo
-
-from django.conf import settings
-from django.utils import timezone
 
 INTENSIVE_DURATION = timedelta(days=30)
 FOLLOW_UP_GRACE_PERIOD = timedelta(days=14)
-
-
-def get_clinic_today() -> date:
-    return timezone.localdate(timezone=ZoneInfo(settings.CLINIC_TIME_ZONE))
 
 
 def add_months(day: date, month_count: int) -> date:

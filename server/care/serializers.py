@@ -5,10 +5,10 @@ from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from accounts.public_serializers import PublicUserSerializer
-from care.dates import get_clinic_today
 from care.models import CarePlan, FollowUp
 from care.patients import get_editable_plans
 from care.services import get_active_plans
+from core.dates import get_clinic_today
 from profiles.models import PatientProfile
 
 MAX_NOTES_LENGTH = 2000

@@ -9,21 +9,19 @@ from django.db.models import QuerySet
 from django.utils import timezone
 
 from accounts.models import User
-from care.dates import add_months, compute_first_due_date, get_clinic_today
+from care.dates import add_months, compute_first_due_date
 from care.models import CarePlan, FollowUp
 from care.notifications import notify_owner, notify_staff_user
+from consultations.access import get_assigned_consultations
 from consultations.models import Consultation
-from core.errors import ConflictError
+from core.dates import get_clinic_today
+from core.errors import ConflictError, IdInUseError
 from profiles.models import PatientProfile, ProfileAccessGrant
 from profiles.services import lock_profile
 
 
 def get_active_plans() -> QuerySet[CarePlan]:
     return CarePlan.objects.exclude(phase=CarePlan.Phase.ENDED)
-
-
-def get_assigned_consultations(staff_user: User) -> QuerySet[Consultation]:
-    return Consultation.objects.filter(staff_user=staff_user, status=Consultation.Status.ASSIGNED)
 
 
 def lock_active_plan(plan_id: UUID) -> CarePlan:
@@ -45,8 +43,9 @@ def start_care_plan(
     if active_plan:
         raise ConflictError("care_plan_exists", f"Profile {profile.id} has an active care plan")
     if CarePlan.objects.filter(id=fields["id"]).exists():
-        raise ConflictError("id_in_use", f"id {fields['id']} is in use")
-    if not get_assigned_consultations(staff_user).select_for_update().filter(profile=profile):
+        raise IdInUseError(fields["id"])
+    consultations = get_assigned_consultations(staff_user).select_for_update(of=["self"])
+    if not consultations.filter(profile=profile, status=Consultation.Status.ASSIGNED):
         raise ConflictError(
             "care_plan_needs_consultation",
             f"Profile {profile.id} has no consultation assigned to user {staff_user.id}",
@@ -131,7 +130,7 @@ def record_check_in(*, plan_id: UUID, follow_up_id: UUID, notes: str) -> FollowU
         },
     )
     if follow_up.care_plan_id != plan.id:
-        raise ConflictError("id_in_use", f"id {follow_up_id} is in use")
+        raise IdInUseError(follow_up_id)
     update_follow_up_notes(follow_up=follow_up, notes=notes)
     return follow_up
 

@@ -1,8 +1,8 @@
 from celery import shared_task
 
-from care.dates import get_clinic_today
 from care.jobs import expire_overdue_follow_ups, start_follow_up_phases
 from care.models import CarePlan
+from core.dates import get_clinic_today
 
 
 @shared_task

@@ -3,8 +3,6 @@ from uuid import UUID
 
 from django.db.models import Q, QuerySet
 from django.shortcuts import get_object_or_404
-from django.utils.decorators import method_decorator
-from django.views.decorators.cache import never_cache
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
 from rest_framework.exceptions import NotFound
@@ -51,8 +49,6 @@ class PatientSearchFilter(SearchFilter):
         return [normalize("NFKC", term) for term in super().get_search_terms(request)]
 
 
-# never_cache keeps a response out of the phone's HTTP cache, which is on disk.
-@method_decorator(never_cache, name="dispatch")
 class PatientListView(ListAPIView):
     """Lists the caller's patients, with missed and due follow-ups first."""
 
@@ -67,7 +63,6 @@ class PatientListView(ListAPIView):
         return get_patient_summaries(get_user(self.request))
 
 
-@method_decorator(never_cache, name="dispatch")
 class PatientView(APIView):
     @extend_schema(responses=PatientSerializer)
     def get(self, request: Request, patient_id: UUID) -> Response:
@@ -88,7 +83,6 @@ class CarePlanCreationView(APIView):
         return Response(CarePlanSerializer(plan).data, status=status.HTTP_201_CREATED)
 
 
-@method_decorator(never_cache, name="dispatch")
 class CarePlanListView(APIView):
     @extend_schema(responses=CarePlanSerializer(many=True))
     def get(self, request: Request, profile_id: UUID) -> Response:

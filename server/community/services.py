@@ -9,7 +9,7 @@ from community.display_names import validate_display_name
 from community.images import attach_images
 from community.models import Comment, ContactKind, MemberBlock, Post
 from community.queries import CommunityQueries
-from core.errors import ApiError, ConflictError
+from core.errors import ApiError, ConflictError, IdInUseError
 from notifications.services import notify_users
 
 COMMENT_ERROR_CODES = {
@@ -40,7 +40,7 @@ def create_post(*, author: User, id: UUID, text: str, topic: str, image_ids: lis
         },
     )
     if post.author_id != author.id:
-        raise ConflictError("id_conflict", f"id {id} belongs to another post")
+        raise IdInUseError(id)
     if is_created:
         attach_images(post=post, image_ids=image_ids)
     return post
@@ -73,7 +73,7 @@ def create_comment(*, author: User, post_id: UUID, id: UUID, text: str) -> Comme
         id=id, defaults={"post": post, "author": author, "text": text}
     )
     if comment.author_id != author.id or comment.post_id != post.id:
-        raise ConflictError("id_conflict", f"id {id} belongs to another comment")
+        raise IdInUseError(id)
     if is_created and post.author_id != author.id:
         notify_post_author(post=post, kind="postCommented")
     return comment

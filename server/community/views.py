@@ -12,7 +12,6 @@ from rest_framework import status
 from rest_framework.generics import ListAPIView
 from rest_framework.request import Request
 from rest_framework.response import Response
-from rest_framework.throttling import BaseThrottle, ScopedRateThrottle
 from rest_framework.views import APIView
 
 from community import services
@@ -30,6 +29,7 @@ from community.serializers import (
 from core.files import build_image_response
 from core.pagination import NewestFirstPagination
 from core.requests import get_user, validate_body
+from core.throttles import CreationThrottle
 
 
 class OldestFirstPagination(NewestFirstPagination):
@@ -38,13 +38,11 @@ class OldestFirstPagination(NewestFirstPagination):
 
 
 class CommunityView(APIView):
+    throttle_classes = [CreationThrottle]
+
     @cached_property
     def queries(self) -> CommunityQueries:
         return CommunityQueries(get_user(self.request))
-
-    def get_throttles(self) -> list[BaseThrottle]:
-        # A view's `throttle_scope` limits creating, not reading.
-        return [ScopedRateThrottle()] if self.request.method == "POST" else []
 
 
 class PostListView(CommunityView, ListAPIView):

@@ -17,3 +17,7 @@ urlpatterns: list[URLPattern | URLResolver] = [
     path("", include("learning.urls")),
     path("", include("shop.urls")),
 ]
+
+handler400 = "core.error_views.handle_bad_request"
+handler404 = "core.error_views.handle_not_found"
+handler500 = "core.error_views.handle_server_error"

@@ -9,7 +9,7 @@ from consultations.models import Consultation, Message
 from consultations.participants import count_unread_messages, get_read_field_name
 from consultations.services import lock_consultation
 from consultations.tasks import notify_unread_message
-from core.errors import ConflictError
+from core.errors import ConflictError, IdInUseError
 
 # A recipient who has the chat open reads the message within this time, and is not notified.
 NOTIFICATION_DELAY_SECONDS = 10
@@ -25,7 +25,7 @@ def send_message(*, consultation_id: UUID, sender: User, client_id: UUID, text: 
     consultation = lock_consultation(get_accessible_consultations(sender), consultation_id)
     if message := consultation.messages.filter(client_id=client_id).first():
         if message.sender_id != sender.id:
-            raise ConflictError("id_in_use", f"client_id {client_id} is in use")
+            raise IdInUseError(client_id)
         return message
     if consultation.status == Consultation.Status.CLOSED:
         raise ConflictError("consultation_closed", f"Consultation {consultation_id} is closed")

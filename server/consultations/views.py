@@ -7,7 +7,6 @@ from rest_framework import status
 from rest_framework.generics import ListAPIView
 from rest_framework.request import Request
 from rest_framework.response import Response
-from rest_framework.throttling import ScopedRateThrottle
 from rest_framework.views import APIView
 
 from consultations.access import get_accessible_consultations, get_owned_consultations
@@ -25,14 +24,10 @@ from consultations.serializers import (
 )
 from consultations.services import close_consultation, open_consultation, rate_consultation
 from core.pagination import NewestFirstPagination
-from core.requests import get_user, validate_body
+from core.requests import get_user, validate_body, validate_query
+from core.throttles import CreationThrottle
 
 MESSAGE_PAGE_SIZE = 200
-
-
-class CreationThrottle(ScopedRateThrottle):
-    def allow_request(self, request: Request, view: APIView) -> bool:
-        return request.method != "POST" or super().allow_request(request, view)
 
 
 class LatestActivityPagination(NewestFirstPagination):
@@ -110,9 +105,7 @@ class MessageListView(APIView):
     def get(self, request: Request, consultation_id: UUID) -> Response:
         """Lists the messages after id `after`, oldest first."""
         consultation = get_consultation(request, consultation_id)
-        query = MessageQuerySerializer(data=request.query_params)
-        query.is_valid(raise_exception=True)
-        after_id = query.validated_data["after"]
+        after_id = validate_query(request, MessageQuerySerializer)["after"]
         messages = consultation.messages.filter(id__gt=after_id).select_related("sender")
         page = {
             "messages": messages.order_by("id")[:MESSAGE_PAGE_SIZE],

@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from rest_framework import status
 from rest_framework.exceptions import APIException
 
@@ -17,3 +19,10 @@ class ConflictError(ApiError):
 
     def __init__(self, code: str, message: str) -> None:
         super().__init__(code, message, status.HTTP_409_CONFLICT)
+
+
+class IdInUseError(ConflictError):
+    """A client-generated id belongs to a different object."""
+
+    def __init__(self, id: UUID) -> None:
+        super().__init__("id_in_use", f"id {id} is in use")

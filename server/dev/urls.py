@@ -1,5 +1,6 @@
 from django.urls import include, path
 
+from config.urls import handler400, handler404, handler500  # noqa: F401
 from dev.fake_recognizers import FailingRecognizer
 from dev.views import CarePlanJobsView, FakePhotoCarbsView, LatestSmsView, SessionView
 

@@ -11,9 +11,9 @@ from rest_framework.views import APIView
 from accounts.models import User
 from accounts.serializers import PhoneSerializer, SessionSerializer
 from accounts.tokens import create_token_pair
-from care.dates import get_clinic_today
 from care.jobs import expire_overdue_follow_ups, start_follow_up_phases
 from care.models import CarePlan
+from core.dates import get_clinic_today
 from core.requests import validate_body
 from dev.fake_recognizers import FixedItemsRecognizer
 from dev.fake_sms import find_latest_message

@@ -4,6 +4,7 @@ from typing import Any
 from django.db import transaction
 from django.db.models import Max, QuerySet
 
+from accounts.locking import lock_user
 from accounts.models import User
 from foods.models import CustomFood, Food, FoodRevisionCounter
 
@@ -51,7 +52,7 @@ def save_custom_food(*, owner_user: User, fields: dict[str, Any]) -> CustomFood:
 
     The owner's row lock makes revisions commit in order, so a cursor never skips one.
     """
-    User.objects.select_for_update(no_key=True).get(id=owner_user.id)
+    lock_user(owner_user)
     owned_foods = CustomFood.objects.filter(owner_user=owner_user)
     stored_food = owned_foods.filter(id=fields["id"]).first()
     if stored_food and stored_food.updated_at >= fields["updated_at"]:

@@ -5,7 +5,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from accounts.permissions import IsAdmin
-from core.requests import get_user, validate_body
+from core.requests import get_user, validate_body, validate_query
 from foods.models import CustomFood, Food
 from foods.serializers import (
     CustomFoodChangesSerializer,
@@ -15,12 +15,6 @@ from foods.serializers import (
     FoodSerializer,
 )
 from foods.services import list_changes, save_custom_food, save_library_food
-
-
-def parse_cursor(request: Request) -> int:
-    serializer = FoodCursorSerializer(data=request.query_params)
-    serializer.is_valid(raise_exception=True)
-    return serializer.validated_data["cursor"]
 
 
 class FoodView(APIView):
@@ -41,7 +35,9 @@ class FoodChangesView(APIView):
     @extend_schema(parameters=[FoodCursorSerializer], responses=FoodChangesSerializer)
     def get(self, request: Request) -> Response:
         """Lists the foods that admins changed after `cursor`. Unchanged seed foods are left out."""
-        page = list_changes(foods=Food.objects.all(), cursor=parse_cursor(request))
+        page = list_changes(
+            foods=Food.objects.all(), **validate_query(request, FoodCursorSerializer)
+        )
         return Response(FoodChangesSerializer(page).data)
 
 
@@ -50,7 +46,7 @@ class CustomFoodsView(APIView):
     def get(self, request: Request) -> Response:
         """Lists the user's custom foods that changed after `cursor`, deleted ones included."""
         foods = CustomFood.objects.filter(owner_user=get_user(request))
-        page = list_changes(foods=foods, cursor=parse_cursor(request))
+        page = list_changes(foods=foods, **validate_query(request, FoodCursorSerializer))
         return Response(CustomFoodChangesSerializer(page).data)
 
     @extend_schema(request=CustomFoodSerializer, responses=CustomFoodSerializer)

@@ -1,15 +1,12 @@
 from uuid import UUID
 
-from django.utils.decorators import method_decorator
-from django.views.decorators.cache import never_cache
-from djangorestframework_camel_case.util import underscoreize
 from drf_spectacular.utils import extend_schema
 from rest_framework.renderers import JSONRenderer
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from core.requests import get_user, validate_body
+from core.requests import get_user, validate_body, validate_query
 from logbook.day_range import (
     DayRangeSerializer,
     ReadOnlyEntrySerializer,
@@ -29,8 +26,6 @@ class SyncView(APIView):
         return Response(SyncResponseSerializer(result).data)
 
 
-# never_cache keeps the response out of the phone's HTTP cache, which is on disk.
-@method_decorator(never_cache, name="dispatch")
 class EntryListView(APIView):
     renderer_classes = [JSONRenderer]  # serialize_entries has converted the keys.
 
@@ -38,7 +33,6 @@ class EntryListView(APIView):
     def get(self, request: Request, profile_id: UUID) -> Response:
         """Lists the entries of a range of the patient's local days, by day and then time."""
         profile = get_accessible_profile(get_user(request), AccessLevel.READ, profile_id)
-        day_range = DayRangeSerializer(data=underscoreize(request.query_params))
-        day_range.is_valid(raise_exception=True)
-        entries = get_entries_by_local_day(profile=profile, **day_range.validated_data)
+        day_range = validate_query(request, DayRangeSerializer)
+        entries = get_entries_by_local_day(profile=profile, **day_range)
         return Response(serialize_entries(entries))

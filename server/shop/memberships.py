@@ -1,12 +1,10 @@
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
-from django.conf import settings
 from django.db import transaction
 from django.shortcuts import get_object_or_404
-from django.utils import timezone
 
 from accounts.models import User
+from core.dates import get_clinic_today
 from core.errors import ConflictError
 from notifications.services import notify_operator, notify_users
 from shop.models import Membership
@@ -33,7 +31,7 @@ def activate_membership(*, user_id: UUID) -> Membership:
     if membership.status == Membership.Status.ACTIVE:
         return membership
     membership.status = Membership.Status.ACTIVE
-    membership.since = timezone.localdate(timezone=ZoneInfo(settings.CLINIC_TIME_ZONE))
+    membership.since = get_clinic_today()
     membership.save()
     notify_users(users=[membership.user], kind="membershipActivated", route_name="Membership")
     return membership

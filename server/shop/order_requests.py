@@ -10,7 +10,7 @@ from django.db import transaction
 from django.db.models import Q, Sum
 
 from accounts.models import User
-from core.errors import ConflictError
+from core.errors import ConflictError, IdInUseError
 from notifications.services import notify_operator
 from shop.addresses import copy_address_for_order
 from shop.customers import lock_customer
@@ -117,7 +117,7 @@ def create_order(
         fields["address"] = copy_address_for_order(user=user, address_id=address_id)
     order, is_created = Order.objects.get_or_create(id=id, defaults=fields)
     if not is_created:
-        raise ConflictError("id_in_use", f"id {id} is in use")
+        raise IdInUseError(id)
     OrderLine.objects.bulk_create(
         OrderLine(order=order, name=products[line["product_id"]].name, **line) for line in lines
     )

@@ -7,11 +7,11 @@ from drf_spectacular.utils import extend_schema
 from rest_framework.generics import ListAPIView
 from rest_framework.request import Request
 from rest_framework.response import Response
-from rest_framework.throttling import BaseThrottle, ScopedRateThrottle
 from rest_framework.views import APIView
 
 from accounts.permissions import IsAdmin, IsVerifiedStaff
 from core.requests import get_user, validate_body
+from core.throttles import CreationThrottle
 from shop.models import Order, OrderLine
 from shop.order_requests import build_cart_quote, create_order
 from shop.order_serializers import (
@@ -48,13 +48,11 @@ class OrderListView(ListAPIView):
 
     queryset = Order.objects.none()  # Gives the schema generator the model.
     serializer_class = OrderSerializer
+    throttle_classes = [CreationThrottle]
     throttle_scope = "order_request"
 
     def get_queryset(self) -> QuerySet[Order]:
         return get_orders_with_lines(self.request).filter(user=get_user(self.request))
-
-    def get_throttles(self) -> list[BaseThrottle]:
-        return [ScopedRateThrottle()] if self.request.method == "POST" else []
 
     @extend_schema(request=NewOrderSerializer)
     def post(self, request: Request) -> Response:

@@ -1,8 +1,9 @@
 from datetime import UTC, date, datetime, time, timedelta
 
 from accounts.models import User
-from care.dates import INTENSIVE_DURATION, add_months, compute_first_due_date, get_clinic_today
+from care.dates import INTENSIVE_DURATION, add_months, compute_first_due_date
 from care.models import CarePlan, FollowUp
+from core.dates import get_clinic_today
 from dev.demo.accounts import DemoAccounts
 from profiles.models import PatientProfile, ProfileAccessGrant
 
