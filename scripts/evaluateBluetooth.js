@@ -1,16 +1,15 @@
-// Usage: node scripts/evaluateBluetooth.mjs FILE
+// Usage: npm run evaluate:bluetooth -- FILE
 // docs/devices.md describes the vectors in FILE.
 import { isDeepStrictEqual } from 'node:util';
 
-import { importBundled } from './importBundled.mjs';
+import { compareBluetoothVectors } from '../benchmarks/support/compareBluetoothVectors';
 
 const [filePath] = process.argv.slice(2);
 if (!filePath) {
-  console.error('Usage: node scripts/evaluateBluetooth.mjs FILE');
+  console.error('Usage: npm run evaluate:bluetooth -- FILE');
   process.exit(2);
 }
 
-const { compareBluetoothVectors } = await importBundled('compareBluetoothVectors.js');
 const results = compareBluetoothVectors(filePath);
 const failures = results.filter(({ actual, expected }) => !isDeepStrictEqual(actual, expected));
 for (const failure of failures) console.dir(failure, { depth: null });

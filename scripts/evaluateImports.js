@@ -1,16 +1,15 @@
-// Usage: node scripts/evaluateImports.mjs DIRECTORY
+// Usage: npm run evaluate:imports -- DIRECTORY
 // docs/file-import.md describes the manifest.json in DIRECTORY.
-import { importBundled } from './importBundled.mjs';
+import { compareExports } from '../benchmarks/support/compareExports';
 
 const TOLERANCE = 0.001;
 
 const [directory] = process.argv.slice(2);
 if (!directory) {
-  console.error('Usage: node scripts/evaluateImports.mjs DIRECTORY');
+  console.error('Usage: npm run evaluate:imports -- DIRECTORY');
   process.exit(2);
 }
 
-const { compareExports } = await importBundled('compareExports.js');
 const results = compareExports(directory);
 let matchCount = 0;
 for (const { file, asksDateOrder, figures } of results) {

@@ -1,16 +1,14 @@
-// Usage: node scripts/evaluateStatistics.mjs DIRECTORY
+// Usage: npm run evaluate:statistics -- DIRECTORY
 // docs/analysis.md describes the files in DIRECTORY.
-import { importBundled } from './importBundled.mjs';
+import { compareTraces } from '../benchmarks/support/compareTraces';
 
 const TOLERANCE = 0.01;
 
 const [directory] = process.argv.slice(2);
 if (!directory) {
-  console.error('Usage: node scripts/evaluateStatistics.mjs DIRECTORY');
+  console.error('Usage: npm run evaluate:statistics -- DIRECTORY');
   process.exit(2);
 }
-
-const { compareTraces } = await importBundled('compareTraces.js');
 
 const results = {};
 for (const [figureName, actual, expected] of compareTraces(directory)) {
