@@ -54,3 +54,20 @@ export function formatDecimal(value, maxDecimalCount) {
 export function floorPercent(percent) {
   return Math.floor(roundToDecimals(percent, 9));
 }
+
+/**
+ * Returns `statistics` with below and above range rounded so that they sum to 100 with floorPercent
+ * of in range, by largest remainder. A share that would become 0 keeps its fraction, to read "<1%".
+ */
+export function roundOutOfRangePercents(statistics) {
+  const { belowRangePercent, inRangePercent, aboveRangePercent } = statistics;
+  if (inRangePercent === null) return statistics;
+  const outOfRangePercent = 100 - floorPercent(inRangePercent);
+  const surplusPercent = outOfRangePercent - belowRangePercent - aboveRangePercent;
+  const roundedBelowPercent = Math.round(belowRangePercent + surplusPercent / 2);
+  return {
+    ...statistics,
+    belowRangePercent: roundedBelowPercent || belowRangePercent,
+    aboveRangePercent: outOfRangePercent - roundedBelowPercent || aboveRangePercent,
+  };
+}

@@ -1,4 +1,4 @@
-import { floorPercent, formatDecimal, parseDecimal } from './numbers';
+import { floorPercent, formatDecimal, parseDecimal, roundOutOfRangePercents } from './numbers';
 
 test.each(['5.6', '5,6', '５．６', '5。6', '5，6', ' 5.6 ', '05.60'])(
   'parses %j as 5.6',
@@ -37,3 +37,24 @@ test.each([
 ])('displays %d percent as %d', (percent, expected) => {
   expect(floorPercent(percent)).toBe(expected);
 });
+
+test.each([
+  [0, 80.6, 19.4, 0, 20],
+  [4.2, 95.8, 0, 5, 0],
+  [3.4, 70.4, 26.2, 4, 26],
+  [3.6, 70.8, 25.6, 4, 26],
+  [0.1, 80.2, 19.7, 0.1, 20],
+  [19.7, 80.2, 0.1, 20, 0.1],
+  [0, 100, 0, 0, 0],
+])(
+  'rounds %d below, %d in range and %d above to %d below and %d above',
+  (belowRangePercent, inRangePercent, aboveRangePercent, expectedBelow, expectedAbove) => {
+    expect(
+      roundOutOfRangePercents({ belowRangePercent, inRangePercent, aboveRangePercent }),
+    ).toEqual({
+      belowRangePercent: expectedBelow,
+      inRangePercent,
+      aboveRangePercent: expectedAbove,
+    });
+  },
+);
