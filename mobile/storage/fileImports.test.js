@@ -129,6 +129,14 @@ describe('after an import was removed', () => {
     expect(await listEntries()).toMatchObject([correctedTime]);
   });
 
+  test("restoring takes the file's value over one that a wrong date order put there", async () => {
+    const { importFile, listEntries } = await createImporterWithTombstone();
+
+    await importFile('second', [{ ...reading, glucoseMmol: 12 }], { shouldRestore: true });
+
+    expect(await listEntries()).toMatchObject([{ glucoseMmol: 12 }]);
+  });
+
   test('restored entries can be removed again', async () => {
     const { importFile, removeFile } = await createImporterWithTombstone();
     await importFile('second', [reading], { shouldRestore: true });

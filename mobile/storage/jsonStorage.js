@@ -42,12 +42,19 @@ export class JsonStorage {
   }
 
   async listKeys(prefix) {
-    const keys = await this.asyncStorage.getAllKeys();
+    const keys = await this.asyncStorage.getAllKeys().catch((cause) => {
+      throw new AppError('storage_unreadable', `Listing keys with prefix "${prefix}" failed`, {
+        cause,
+      });
+    });
     return keys.filter((key) => key.startsWith(prefix));
   }
 
   async removeKeys(keys) {
-    if (keys.length > 0) await this.asyncStorage.multiRemove(keys);
+    if (keys.length === 0) return;
+    await this.asyncStorage.multiRemove(keys).catch((cause) => {
+      throw new AppError('storage_write_failed', `Removing ${keys.length} keys failed`, { cause });
+    });
   }
 
   async removeByPrefix(prefix) {

@@ -8,10 +8,9 @@ import { collectRejectedEntries, collectServerVersions, markFailed } from './syn
 import { compareEntryTimes, isSensorReading } from '../domain/entries';
 import { AppError } from '../domain/errors';
 import { addDays, getEntryClockMs, listDays } from '../domain/time';
+import { createUpdatedAt, IMPORTED_UPDATED_AT } from '../domain/versions';
 
 const INITIAL_SYNC_POSITION = { cursor: 0, lastSyncedAt: null };
-// Any edit or delete is newer, including one that this phone has not downloaded yet.
-const IMPORTED_UPDATED_AT = new Date(0).toISOString();
 
 /** One account's copy of one profile's log. */
 export class LogRepository {
@@ -27,6 +26,7 @@ export class LogRepository {
     this.syncPositionKey = `${prefix}syncPosition`;
     this.mutex = new Mutex();
     this.needsReplay = true;
+    this.localChangeCount = 0;
   }
 
   /** Returns the undeleted entries from `firstDay` to `lastDay`, by day and then oldest first. */
@@ -100,12 +100,15 @@ export class LogRepository {
     return this.changeEntriesInBulk(entries, buildVersion, onProgress);
   }
 
-  /** restoreEntries that also takes the time zone of `entries`, which corrects an earlier import. */
+  /**
+   * restoreEntries that takes the fields of `entries`: a tombstone holds a wrong instant after an
+   * import with the wrong time zone, and another day's value after one with the wrong date order.
+   */
   restoreImportedEntries(entries, onProgress) {
     const buildVersion = (entry, stored) => {
       const version = this.buildDeletionVersion(stored, false);
       if (!version || getEntryClockMs(entry) !== getEntryClockMs(stored)) return version;
-      return { ...version, time: entry.time, utcOffsetMinutes: entry.utcOffsetMinutes };
+      return { ...entry, authorId: version.authorId, deleted: false, updatedAt: version.updatedAt };
     };
     return this.changeEntriesInBulk(entries, buildVersion, onProgress);
   }
@@ -209,6 +212,7 @@ export class LogRepository {
       this.needsReplay = wasReplayIncomplete;
       return writeResult;
     });
+    if (isLocalChange) this.localChangeCount += 1;
     this.onChange({ isLocalChange, hasEntryChanges });
     return result;
   }
@@ -223,8 +227,7 @@ export class LogRepository {
   }
 
   createUpdatedAt(previousVersion) {
-    const earliestMs = previousVersion ? Date.parse(previousVersion.updatedAt) + 1 : 0;
-    return new Date(Math.max(this.clock.getServerTimeMs(), earliestMs)).toISOString();
+    return createUpdatedAt(previousVersion, this.clock.getServerTimeMs());
   }
 
   buildDeletionVersion(storedEntry, deleted) {

@@ -70,6 +70,16 @@ test('a save to full storage is reported', async () => {
   await expect(save).rejects.toMatchObject({ code: 'storage_write_failed' });
 });
 
+test('full storage leaves the saved entries readable', async () => {
+  const { asyncStorage, listEntries, repository } = createTestClient();
+  const [entry] = await repository.addEntries([buildEntry()]);
+  asyncStorage.remainingWriteCount = 0;
+
+  await repository.updateEntry(entry, { glucoseMmol: 9 }).catch(() => {});
+
+  expect(await listEntries()).toMatchObject([{ glucoseMmol: 5.6 }]);
+});
+
 test('repeating a save that failed part-way adds no duplicate', async () => {
   const client = createTestClient();
   const entry = buildEntry();

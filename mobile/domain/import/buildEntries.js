@@ -60,6 +60,10 @@ function* groupIntoSeries(records, { dateOrder, timeZone, insulinKinds, nowMs },
     const fields = getEntryKind(measurement.fields)
       ? measurement.fields
       : { ...measurement.fields, insulinKind: insulinKinds[measurement.insulinLabel] };
+    if (!getEntryKind(fields)) {
+      skippedRows.push(buildSkippedRow(record, 'missingValue', measurement.insulinLabel));
+      continue;
+    }
     const key = `${serial}:${getEntryKind(fields)}`;
     if (!seriesByKey.has(key)) seriesByKey.set(key, []);
     const minuteNumber = Math.floor(clockMs / MINUTE_MS);
@@ -137,7 +141,7 @@ export function* buildEntries(file, { nowMs = Date.now(), ...answers }) {
     else skippedRows.push(buildSkippedRow(record, skipReason, text));
   }
   const dateOrder = file.dateOrder ?? answers.dateOrder;
-  const options = { ...answers, nowMs, dateOrder, vendor: file.format.name };
+  const options = { insulinKinds: {}, ...answers, nowMs, dateOrder, vendor: file.format.name };
   const entries = file.format.hasCompleteEntries
     ? yield* collectOwnEntries(records, nowMs, skippedRows)
     : yield* buildDeviceEntries(records, options, skippedRows);

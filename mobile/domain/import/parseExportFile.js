@@ -1,11 +1,13 @@
-import { buildEntries, hasOpenQuestions } from './buildEntries';
+import { buildEntries } from './buildEntries';
 import { readExportFile } from './readExportFile';
 import { runSteps } from './steps';
+import { IMPORTED_UPDATED_AT } from '../versions';
 
 /**
  * Parses a whole export in one call; the screen runs the same two stages in time slices.
  * Returns `{ entries, skippedRows, formatName, unit, ambiguousDate, unknownInsulinLabels }`.
- * `entries` is empty until `options` answers what the last two leave open.
+ * Nothing is guessed: with an `ambiguousDate` and no `dateOrder`, `entries` is empty, and a dose
+ * whose label is not in `insulinKinds` is skipped.
  *
  * @param {string} text
  * @param {object} options
@@ -17,8 +19,22 @@ import { runSteps } from './steps';
 export function parseExportFile(text, options) {
   const file = runSteps(readExportFile(text));
   const { format, unit, ambiguousDate, unknownInsulinLabels } = file;
-  const result = hasOpenQuestions(file, options)
-    ? { entries: [], skippedRows: [] }
-    : runSteps(buildEntries(file, options));
-  return { ...result, formatName: format.name, unit, ambiguousDate, unknownInsulinLabels };
+  const { entries, skippedRows } =
+    ambiguousDate && !options.dateOrder
+      ? { entries: [], skippedRows: [] }
+      : runSteps(buildEntries(file, options));
+  const logFields = {
+    profileId: options.profileId,
+    updatedAt: IMPORTED_UPDATED_AT,
+    deleted: false,
+    syncState: 'pending',
+  };
+  return {
+    entries: entries.map((entry) => ({ ...entry, ...logFields })),
+    skippedRows,
+    formatName: format.name,
+    unit,
+    ambiguousDate,
+    unknownInsulinLabels,
+  };
 }

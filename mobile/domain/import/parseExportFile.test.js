@@ -6,6 +6,17 @@ const parseFile = (text, options) =>
 const listEntries = (text, options) => parseFile(text, options).entries;
 const time = '2025-01-23T08:00:00';
 
+test('an entry is a complete log entry that any edit supersedes', () => {
+  expect(listEntries(buildClarityCsv([{ time, glucose: 90 }]))).toMatchObject([
+    {
+      profileId: 'profile',
+      updatedAt: '1970-01-01T00:00:00.000Z',
+      deleted: false,
+      syncState: 'pending',
+    },
+  ]);
+});
+
 describe('a file gives the same entries and ids', () => {
   const ROWS = [
     { time, history: '5.6' },
@@ -177,6 +188,18 @@ describe('Clarity', () => {
     expect(parseFile(buildDose('Pitkä'))).toMatchObject({
       entries: [],
       unknownInsulinLabels: ['pitkä'],
+    });
+  });
+
+  test('an unanswered insulin label skips only its own row', () => {
+    const text = buildClarityCsv([
+      { time, glucose: 100 },
+      { time, event: 'Insulin', subtype: 'Pitkä', insulin: 9 },
+    ]);
+
+    expect(parseFile(text)).toMatchObject({
+      entries: [{ type: 'glucose' }],
+      skippedRows: [{ reason: 'missingValue' }],
     });
   });
 

@@ -1,6 +1,7 @@
 import { CUSTOM_FOODS } from './foodDocuments';
 import { syncFoods } from './foodSyncThunks';
 import { convertCustomFood, normalizeCustomFood } from '../../domain/foods/customFoods';
+import { createUpdatedAt } from '../../domain/versions';
 import { updateDocument } from '../documents';
 
 /** Stores `buildRecord(storedRecord)` as a pending version that is newer than the stored one. */
@@ -9,8 +10,7 @@ function writeCustomFood(id, buildRecord) {
     await dispatch(
       updateDocument(CUSTOM_FOODS, ({ cursor, recordsById }) => {
         const storedRecord = recordsById[id];
-        const earliestMs = storedRecord ? Date.parse(storedRecord.updatedAt) + 1 : 0;
-        const updatedAt = new Date(Math.max(clock.getServerTimeMs(), earliestMs)).toISOString();
+        const updatedAt = createUpdatedAt(storedRecord, clock.getServerTimeMs());
         const record = { ...buildRecord(storedRecord), updatedAt, isPending: true };
         return { cursor, recordsById: { ...recordsById, [id]: record } };
       }),
