@@ -71,7 +71,7 @@ export function updateCurrentUser(changes) {
 /** Ends the session. Unsynced entries stay on the phone, under this account's keys. */
 export function signOut() {
   return async (dispatch, getState, extra) => {
-    const { apiClient, logRepositories, sessionMutex, storage, syncEngine } = extra;
+    const { apiClient, logRepositories, services, sessionMutex, storage, syncEngine } = extra;
     // A refresh in flight holds sessionMutex until its requests end.
     for (const query of dispatch(baseApi.util.getRunningQueriesThunk())) query.abort();
     await sessionMutex.runExclusive(() =>
@@ -88,17 +88,17 @@ export function signOut() {
         dispatch(baseApi.util.resetApiState());
       }),
     );
+    await services.images.clearCaches();
   };
 }
 
-/** Signs out, and removes what sign-out keeps: unsynced entries, documents and cached files. */
+/** Signs out, and removes what sign-out keeps: unsynced entries and documents. */
 function eraseLocalAccount() {
-  return async (dispatch, getState, { services, storage }) => {
+  return async (dispatch, getState, { storage }) => {
     const userId = selectUserId(getState());
     await dispatch(signOut());
     await storage.removeByPrefix(getAccountPrefix(userId));
     await dispatch(updatePreferences({ activeProfileId: null }));
-    await services.images.clearCaches();
   };
 }
 

@@ -1,32 +1,17 @@
-import { createAppStore } from './createAppStore';
-import { deleteAccount, loadStoredState, refreshSession, signOut } from './sessionThunks';
-import { SESSION_KEY } from '../storage/keys';
+import { deleteAccount, refreshSession, signOut } from './sessionThunks';
 import { createDataLayer, runBackgroundSync } from '../sync/dataLayer';
-import { createTestServices } from '../test/createTestServices';
-import { buildEntry, buildProfile, TEST_USER } from '../test/factories';
-import { InMemoryServer } from '../test/inMemoryServer';
+import { createSignedInStore } from '../test/createSignedInStore';
+import { buildEntry, TEST_USER } from '../test/factories';
 
 beforeEach(() => jest.useFakeTimers());
 
-async function createSignedInStore() {
-  const profile = buildProfile();
-  const server = new InMemoryServer({ profiles: [profile] });
-  server.storeEntry(profile.id, buildEntry({ note: 'synced note' }));
-  const services = createTestServices(server, { images: { clearCaches: jest.fn() } });
-  const dataLayer = createDataLayer(services);
-  await dataLayer.storage.writeValue(SESSION_KEY, { user: TEST_USER, profiles: [profile] });
-  await dataLayer.syncEngine.runSync();
-  const store = createAppStore({ services, dataLayer });
-  await store.dispatch(loadStoredState());
-  return {
-    store,
-    server,
-    services,
-    profile,
-    getRepository: (userId) => dataLayer.logRepositories.getRepository(userId, profile.id),
-    getStoredText: () => [...services.asyncStorage.values.values()].join(),
-  };
-}
+test('sign-out removes cached images and exports', async () => {
+  const { store, services } = await createSignedInStore();
+
+  await store.dispatch(signOut());
+
+  expect(services.images.clearCaches).toHaveBeenCalled();
+});
 
 test('sign-out removes synced entries from the phone', async () => {
   const { store, getStoredText } = await createSignedInStore();

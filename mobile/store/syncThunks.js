@@ -1,3 +1,4 @@
+import { selectUserId } from './sessionSlice';
 import { refreshSession } from './sessionThunks';
 import { syncFinished, syncStarted } from './syncSlice';
 import { SyncScheduler } from '../sync/syncScheduler';
@@ -5,13 +6,15 @@ import { SyncScheduler } from '../sync/syncScheduler';
 /** Refreshes the account and its profiles, then syncs their logs. Rejects if a retry is due. */
 export function syncAccount() {
   return async (dispatch, getState, { syncEngine }) => {
+    const userId = selectUserId(getState());
     dispatch(syncStarted());
     try {
-      await dispatch(refreshSession());
-      await syncEngine.runSync();
+      // The stored profiles are enough to sync, so a failed refresh must not hold entries back.
+      await dispatch(refreshSession()).finally(() => syncEngine.runSync());
       dispatch(syncFinished(null));
     } catch (error) {
-      dispatch(syncFinished(error.code ?? 'unknown'));
+      const hasSignedOut = selectUserId(getState()) !== userId;
+      dispatch(syncFinished(hasSignedOut ? null : (error.code ?? 'unknown')));
       throw error;
     }
   };

@@ -34,16 +34,20 @@ async function syncBatch({ apiClient, clock, repository, profileId, signal }, pe
   }
 }
 
+/** Returns whether it finished. A local change ends it early, so as not to wait behind a backlog. */
 async function syncBatches(options) {
   const { repository } = options;
+  const { localChangeCount } = repository;
   // In the queue's own order, each batch of a large import would rewrite all of its days.
   const pendingEntries = splitByDays(await repository.listQueuedEntries('pending')).flat();
   // Newest first, because caregivers are waiting for today's entries.
   const batches = splitIntoBatches(pendingEntries.reverse(), MAX_BATCH_SIZE);
   try {
-    let hasMore = true;
-    for (const batch of batches) hasMore = await syncBatch(options, batch);
-    while (hasMore) hasMore = await syncBatch(options, []);
+    while (repository.localChangeCount === localChangeCount) {
+      const hasMore = await syncBatch(options, batches.shift() ?? []);
+      if (!hasMore && batches.length === 0) return true;
+    }
+    return false;
   } finally {
     await repository.dequeueSyncedEntries();
   }
@@ -52,7 +56,8 @@ async function syncBatches(options) {
 /** Uploads one profile's pending entries and downloads its changes. Throws if a retry is due. */
 export async function syncLog(options) {
   try {
-    await syncBatches(options);
+    let isFinished = false;
+    while (!isFinished) isFinished = await syncBatches(options);
   } catch (error) {
     if (!isAccessLost(error)) throw error;
     await options.repository.removeSyncedData();

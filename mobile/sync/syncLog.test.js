@@ -131,3 +131,30 @@ test('an interrupted upload keeps only its oldest, unsent entry pending', async 
 
   expect(await repository.listQueuedEntries('pending')).toMatchObject([{ readingKind: 'sensor' }]);
 });
+
+test('an entry saved during a long download is uploaded with the next page', async () => {
+  const { repository, server, syncLog } = createTestClient();
+  server.changePageSize = 1;
+  for (let index = 0; index < 3; index += 1) server.storeEntry(server.profiles[0].id, buildEntry());
+  const savedEntry = buildEntry();
+  server.setRoute('POST /sync', async ({ body }) => {
+    if (body.cursor === 0) await repository.addEntries([savedEntry]);
+    return server.syncEntries(body);
+  });
+
+  await syncLog();
+
+  expect(server.listRequests('POST /sync')[1].body.entries).toMatchObject([{ id: savedEntry.id }]);
+});
+
+test('a download that full storage interrupted is repeated', async () => {
+  const { asyncStorage, listEntries, server, syncLog } = createTestClient();
+  server.storeEntry(server.profiles[0].id, buildEntry());
+  asyncStorage.remainingWriteCount = 1;
+  await syncLog().catch(() => {});
+  asyncStorage.remainingWriteCount = Infinity;
+
+  await syncLog();
+
+  expect(await listEntries()).toHaveLength(1);
+});

@@ -6,6 +6,8 @@ export class SyncScheduler {
   constructor(runSync) {
     this.runSync = runSync;
     this.isStarted = false;
+    this.isRunning = false;
+    this.isRequested = false;
     this.failureCount = 0;
     this.timeoutId = null;
   }
@@ -20,13 +22,21 @@ export class SyncScheduler {
     clearTimeout(this.timeoutId);
   }
 
+  /** Requests during a run share one further run, so that they do not pile up on a slow network. */
   async requestSync() {
-    try {
-      await this.runSync();
-      this.failureCount = 0;
-    } catch {
-      this.failureCount += 1;
+    this.isRequested = true;
+    if (this.isRunning) return;
+    this.isRunning = true;
+    while (this.isRequested) {
+      this.isRequested = false;
+      try {
+        await this.runSync();
+        this.failureCount = 0;
+      } catch {
+        this.failureCount += 1;
+      }
     }
+    this.isRunning = false;
     clearTimeout(this.timeoutId);
     if (this.isStarted) this.timeoutId = setTimeout(() => this.requestSync(), this.getDelayMs());
   }

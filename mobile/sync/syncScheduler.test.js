@@ -29,3 +29,15 @@ test('does not sync after it is stopped', async () => {
 
   expect(runTimesMs).toEqual([0]);
 });
+
+test('requests during a run share one further run', async () => {
+  const runSync = jest.fn(() => new Promise((resolve) => setTimeout(resolve, 1000)));
+  const scheduler = new SyncScheduler(runSync);
+  scheduler.requestSync();
+  await jest.advanceTimersByTimeAsync(1);
+
+  for (let index = 0; index < 5; index += 1) scheduler.requestSync();
+  await jest.runAllTimersAsync();
+
+  expect(runSync).toHaveBeenCalledTimes(2);
+});

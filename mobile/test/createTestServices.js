@@ -25,6 +25,7 @@ export function createTestServices(server, overrides) {
     dateTimePicker: { openDialog: jest.fn() },
     fetch: server.fetch,
     haptics: { notifySuccess: jest.fn() },
+    images: { clearCaches: jest.fn() },
     linking: {
       dialNumber: jest.fn().mockResolvedValue(),
       openAppSettings: jest.fn(),

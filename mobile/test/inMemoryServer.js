@@ -44,6 +44,11 @@ export class InMemoryServer {
     this.setRoute(route, () => Promise.reject(createRefusal(status, code)));
   }
 
+  /** Resolves, when a request arrives, to the `sendResponse(body)` that ends it. */
+  suspendRoute(route) {
+    return new Promise((resolve) => this.setRoute(route, () => new Promise(resolve)));
+  }
+
   listRequests(route) {
     return this.requests.filter((request) => request.route === route);
   }
