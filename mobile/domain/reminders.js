@@ -1,8 +1,9 @@
-import { getAlertKind, isLowReading } from './alerts';
-import { compareEntryTimes, isSensorReading } from './entries';
+import { getAlertKind } from './alerts';
+import { compareEntryTimes, isReading, isSensorReading } from './entries';
+import { isLowReading } from './glucose/classification';
 import { addDays, getLocalDay, MINUTE_MS } from './time';
 
-export const RECHECK_DELAY_MINUTES = { lowRecheck: 15, ketoneRecheck: 120 };
+const RECHECK_DELAY_MINUTES = { lowRecheck: 15, ketoneRecheck: 120 };
 // iOS keeps 64 pending notifications for an app, shared by all profiles.
 export const MAX_DAILY_TIME_COUNT = 10;
 const LOW_TREATMENT_WINDOW_MS = 20 * MINUTE_MS;
@@ -56,10 +57,13 @@ function isRecheckNeeded(kind, { entryId, entryTime, createdAt }, entries) {
 }
 
 function isLowTreatment(carbsEntry, entries) {
-  return entries.filter(isLowReading).some((reading) => {
-    const delayMs = Date.parse(carbsEntry.time) - Date.parse(reading.time);
-    return delayMs >= 0 && delayMs <= LOW_TREATMENT_WINDOW_MS;
-  });
+  return entries
+    .filter(isReading)
+    .filter(isLowReading)
+    .some((reading) => {
+      const delayMs = Date.parse(carbsEntry.time) - Date.parse(reading.time);
+      return delayMs >= 0 && delayMs <= LOW_TREATMENT_WINDOW_MS;
+    });
 }
 
 function listAfterMealReminders(afterMealMinutes, entries, userId) {

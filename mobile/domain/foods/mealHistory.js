@@ -1,5 +1,6 @@
 import { isReading } from '../entries';
-import { classifyGlucose } from '../glucose/classification';
+import { isLowReading } from '../glucose/classification';
+import { computeSum } from '../numbers';
 import { MINUTE_MS } from '../time';
 
 // Minutes from the meal, inclusive. The reading nearest to `target` is used.
@@ -37,7 +38,7 @@ function findNearestReading(readings, window) {
 }
 
 function sumField(entries, fieldName) {
-  return entries.reduce((sum, entry) => sum + entry[fieldName], 0);
+  return computeSum(entries.map((entry) => entry[fieldName]));
 }
 
 function computeMealOutcome(nearbyEntries) {
@@ -58,9 +59,7 @@ function computeMealOutcome(nearbyEntries) {
     carbsG: sumField(filterByWindow(carbsEntries, SAME_MEAL_WINDOW), 'carbsG'),
     insulinUnits: sumField(filterByWindow(rapidDoses, SAME_MEAL_WINDOW), 'insulinUnits'),
     hasLow: readings.some(
-      ({ offsetMinutes, glucoseMmol }) =>
-        offsetMinutes > SAME_MEAL_WINDOW.end &&
-        ['low', 'veryLow'].includes(classifyGlucose(glucoseMmol)),
+      (reading) => reading.offsetMinutes > SAME_MEAL_WINDOW.end && isLowReading(reading),
     ),
   };
 }

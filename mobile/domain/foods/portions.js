@@ -1,5 +1,5 @@
 import { CARBS_LIMITS } from '../limits';
-import { roundToDecimals } from '../numbers';
+import { computeSum, roundToDecimals } from '../numbers';
 import { GRAMS_LIMITS } from './limits';
 
 /**
@@ -89,6 +89,6 @@ export function createMealItem(food, amount, name) {
 
 /** Adds the items' already rounded carbs, so that the items shown add up to the total shown. */
 export function computeMealCarbs(mealItems) {
-  const totalG = mealItems.reduce((sum, item) => sum + item.carbsG, 0);
+  const totalG = computeSum(mealItems.map((item) => item.carbsG));
   return roundToDecimals(totalG, CARBS_LIMITS.decimalCount);
 }

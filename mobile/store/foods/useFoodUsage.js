@@ -1,13 +1,14 @@
 import { useMemo } from 'react';
 
 import { FAVOURITE_FOOD_IDS } from './foodDocuments';
+import { splitIntoBatches } from '../../domain/batches';
 import { compareEntryTimes } from '../../domain/entries';
 import {
   countMealsByFoodId,
   listPastMeals,
   listRecentFoodIds,
 } from '../../domain/foods/mealHistory';
-import { addDays, getLocalDay } from '../../domain/time';
+import { addDays, getLocalDay, listDays } from '../../domain/time';
 import { useDocument } from '../documents';
 import { useLogQuery } from '../logHooks';
 
@@ -17,10 +18,10 @@ const BATCH_DAY_COUNT = 5;
 
 async function loadPastMeals(repository) {
   const today = getLocalDay(new Date());
+  const days = listDays(addDays(today, 1 - HISTORY_DAY_COUNT), today);
   const batches = [];
-  for (let daysAgo = HISTORY_DAY_COUNT - 1; daysAgo >= 0; daysAgo -= BATCH_DAY_COUNT) {
-    const firstDay = addDays(today, -daysAgo);
-    batches.push(await repository.listEntries(firstDay, addDays(firstDay, BATCH_DAY_COUNT - 1)));
+  for (const batchDays of splitIntoBatches(days, BATCH_DAY_COUNT)) {
+    batches.push(await repository.listEntries(batchDays[0], batchDays.at(-1)));
   }
   return listPastMeals(batches.flat().sort(compareEntryTimes));
 }
