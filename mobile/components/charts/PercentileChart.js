@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { G, Path } from 'react-native-svg';
-import { Area, Curve, VictoryArea, VictoryLine } from 'victory-native';
 
 import { CLOCK_AXIS, createGlucoseAxis } from './axes';
 import { Chart } from './Chart';
@@ -23,6 +22,8 @@ function SeriesPath({ d, paint }) {
 }
 
 function PercentileCurves({ plot, series }) {
+  // An import would evaluate Victory's 500 modules at every start of the app.
+  const { Area, Curve, VictoryArea, VictoryLine } = require('victory-native');
   const { colors } = useTheme();
   const curveProps = {
     ...plot.layout,

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Calendar } from 'react-native-calendars';
 
 import { DAY_COLOR_TONES, DayCell } from './DayCell';
 import { MonthPager } from './MonthPager';
@@ -49,6 +48,8 @@ function CalendarLegend() {
 
 /** The month of the selected day. The grid stays in place while `monthQuery` loads. */
 export function MonthCard({ monthQuery, profile, daySelection, onOpenDay }) {
+  // An import would evaluate the library and all of lodash at every start of the app.
+  const { Calendar } = require('react-native-calendars');
   const month = getMonthRange(daySelection.day);
   const { summary, daySummaries } = monthQuery.currentData ?? {};
   const markings = listDays(month.firstDay, month.lastDay).map((day) => {
