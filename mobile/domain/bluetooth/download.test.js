@@ -194,3 +194,12 @@ test.each([
 ])('counts the alerts of %s', async (_, readings, expectedCount) => {
   expect((await importReadings(readings)).alertEntries).toHaveLength(expectedCount);
 });
+
+test("a meter's low alerts although the sensor has a later normal reading", async () => {
+  const time = new Date(NOW_MS).toISOString();
+  await client.repository.importEntries([buildEntry({ time, readingKind: 'sensor' })]);
+
+  const { alertEntries } = await importReadings([buildReading(0.05, 50)]);
+
+  expect(alertEntries).toHaveLength(1);
+});

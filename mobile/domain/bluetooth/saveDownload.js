@@ -1,19 +1,22 @@
 import { buildDeviceEntries } from './deviceEntries';
 import { listAlertEntries } from '../alerts';
-import { findNewestEntry } from '../entries';
+import { findNewestEntry, isReading } from '../entries';
 import { planImport } from '../import/importPlan';
 import { addDays, getLocalDay } from '../time';
 
-const ALERT_ENTRY_TYPES = ['glucose', 'ketones'];
-
-/** An imported value opens an alert only if the log has no later value of its type. */
+/**
+ * An imported value opens an alert only if the log has no later value of its type. A sensor lags
+ * behind the blood, so its readings do not supersede a meter's.
+ */
 async function findAlertEntries(log, addedEntries) {
   const now = new Date();
   const today = getLocalDay(now);
   const recentEntries = await log.listEntries(addDays(today, -1), addDays(today, 1));
-  const newestIds = ALERT_ENTRY_TYPES.map(
-    (type) => findNewestEntry(recentEntries.filter((entry) => entry.type === type))?.id,
-  );
+  const newestIds = [
+    recentEntries.filter(isReading),
+    recentEntries.filter(({ readingKind }) => readingKind === 'meter'),
+    recentEntries.filter(({ type }) => type === 'ketones'),
+  ].map((entries) => findNewestEntry(entries)?.id);
   const urgentEntries = addedEntries
     .filter(({ id }) => newestIds.includes(id))
     // Tested singly first, so that an old ketone result does not suppress the high alert.
