@@ -154,14 +154,28 @@ describe('with a queued entry on an unreadable day', () => {
     expect(await repository.listEntries(NEXT_DAY, NEXT_DAY)).toHaveLength(1);
   });
 
-  test('sync stores other days without advancing the cursor', async () => {
+  test('sync reports it', async () => {
+    const { syncLog } = await createDamagedClient();
+
+    await expect(syncLog()).rejects.toMatchObject({ code: 'storage_unreadable' });
+  });
+
+  test('sync stores other days', async () => {
     const { repository, syncLog } = await createDamagedClient();
     await repository.addEntries([buildEntry({ time })]);
 
-    await expect(syncLog()).rejects.toMatchObject({ code: 'storage_unreadable' });
+    await syncLog().catch(() => {});
 
-    const [entry] = await repository.listEntries(NEXT_DAY, NEXT_DAY);
-    expect(entry.syncState).toBe('synced');
+    expect(await repository.listEntries(NEXT_DAY, NEXT_DAY)).toMatchObject([
+      { syncState: 'synced' },
+    ]);
+  });
+
+  test('sync does not advance the cursor', async () => {
+    const { repository, syncLog } = await createDamagedClient();
+
+    await syncLog().catch(() => {});
+
     expect(await repository.readSyncPosition()).toMatchObject({ cursor: 0 });
   });
 

@@ -5,7 +5,7 @@ import { buildEntry, buildProfile } from '../test/factories';
 import { InMemoryServer } from '../test/inMemoryServer';
 
 const CLIENT_COUNT = 3;
-const EXPECTED_FAILURE_PATTERN = /Removing|Writing \d+ keys|Response lost/;
+const EXPECTED_FAILURE_PATTERN = /(Removing|Writing) \d+ keys|Response lost/;
 
 const stepArbitrary = fc.record({
   action: fc.constantFrom(

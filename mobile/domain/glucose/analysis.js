@@ -10,6 +10,7 @@ import { summarizeMealContexts } from './mealContexts';
 import { findPatterns } from './patterns';
 import { computeBandPercents, computeGlucoseStatistics } from './statistics';
 import { computeDailyTotals } from './totals';
+import { splitIntoBatches } from '../batches';
 import { isReading } from '../entries';
 import { addDays, countDaysBetween, listDays } from '../time';
 
@@ -36,10 +37,8 @@ export function analyzeEntries(entries, { firstDay, lastDay, targetRange }) {
 
 /** Reads a few days at a time, which bounds memory and lets a save run between two reads. */
 export async function loadInBatches(logSource, { firstDay, lastDay }, selectEntries) {
-  const days = listDays(firstDay, lastDay);
   const batches = [];
-  for (let index = 0; index < days.length; index += BATCH_DAY_COUNT) {
-    const batchDays = days.slice(index, index + BATCH_DAY_COUNT);
+  for (const batchDays of splitIntoBatches(listDays(firstDay, lastDay), BATCH_DAY_COUNT)) {
     batches.push(selectEntries(await logSource.listEntries(batchDays[0], batchDays.at(-1))));
   }
   return [].concat(...batches);
