@@ -10,8 +10,7 @@ import { ListCard } from '../ListCard';
 import { ListRow } from '../ListRow';
 import { ErrorNotice } from '../Notice';
 
-/** Shows a sync problem that needs the user's action, or that the log is partial, or nothing. */
-export function SyncNotice({ profileId }) {
+function SyncErrorNotice({ profileId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isSessionExpired = useSelector(selectIsSessionExpired);
@@ -31,7 +30,7 @@ export function SyncNotice({ profileId }) {
     );
   }
   if (errorCode?.startsWith('storage_')) return <ErrorNotice error={{ code: errorCode }} />;
-  if (!failedCount) return <FirstDownloadNotice profileId={profileId} />;
+  if (!failedCount) return null;
   return (
     <ListCard tone="danger">
       <ListRow
@@ -41,5 +40,15 @@ export function SyncNotice({ profileId }) {
         onPress={() => navigation.navigate('FailedEntries', { profileId })}
       />
     </ListCard>
+  );
+}
+
+/** Shows any sync problem that needs the user's action, and whether the log is partial. */
+export function SyncNotice({ profileId }) {
+  return (
+    <>
+      <SyncErrorNotice profileId={profileId} />
+      <FirstDownloadNotice profileId={profileId} />
+    </>
   );
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { usePreviousStatistics } from './usePreviousStatistics';
 import { hasHighVariability, HIGH_VARIABILITY_PERCENT } from '../../../domain/glucose/statistics';
-import { floorPercent } from '../../../domain/numbers';
+import { floorPercent, roundOutOfRangePercents } from '../../../domain/numbers';
 import { formatGlucoseQuantity, formatGlucoseRange } from '../../../locales/entryFormatters';
 import {
   formatDayRange,
@@ -87,7 +87,7 @@ function SpreadFigures({ statistics, previousStatistics, unit }) {
 export function StatisticsCard({ analysis, profile, dayCount }) {
   const { t } = useTranslation();
   const previousStatistics = usePreviousStatistics(profile, analysis.firstDay, dayCount);
-  const { statistics } = analysis;
+  const statistics = roundOutOfRangePercents(analysis.statistics);
   const { belowRangePercent, inRangePercent, aboveRangePercent, readingCount } = statistics;
   const targetRange = formatGlucoseRange(profile.targetLow, profile.targetHigh, profile.unit);
   return (
