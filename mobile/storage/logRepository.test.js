@@ -92,6 +92,20 @@ test('repeating a save that failed part-way adds no duplicate', async () => {
   expect(await client.listEntries()).toHaveLength(1);
 });
 
+test('an entry that was reported as unsaved does not appear later', async () => {
+  const client = createTestClient();
+  const { asyncStorage } = client;
+  const writeQueue = asyncStorage.multiSet.bind(asyncStorage);
+  jest
+    .spyOn(asyncStorage, 'multiSet')
+    .mockImplementationOnce(writeQueue)
+    .mockRejectedValueOnce(new Error('database or disk is full'));
+
+  await client.repository.addEntries([buildEntry()]).catch(() => {});
+
+  expect(await client.listEntries()).toEqual([]);
+});
+
 test('an unreadable day is reported', async () => {
   const { client } = await createClientWithEntry();
   corruptDay(client);

@@ -34,8 +34,20 @@ export class LogWriter {
   async changeEntries(entries, buildVersion) {
     const storedVersions = await this.days.findStoredVersions(entries);
     const versions = buildVersions(entries, storedVersions, buildVersion);
-    await this.enqueueEntries(versions, storedVersions);
+    try {
+      await this.enqueueEntries(versions, storedVersions);
+    } catch (error) {
+      await this.dequeueUnwrittenEntries(versions.filter(({ id }) => !storedVersions.has(id)));
+      throw error;
+    }
     return versions;
+  }
+
+  /** A new entry that was reported as unsaved must not appear later, after it is typed again. */
+  async dequeueUnwrittenEntries(newEntries) {
+    const storedVersions = await this.days.findStoredVersions(newEntries);
+    const unwrittenEntries = newEntries.filter(({ id }) => !storedVersions.has(id));
+    await this.queue.removeValues(unwrittenEntries.map(({ id }) => id));
   }
 
   /**
