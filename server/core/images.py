@@ -20,14 +20,19 @@ def decode_image(file: File, *, max_side: int) -> Image.Image:
     try:
         source = Image.open(file, formats=ACCEPTED_FORMATS)
         if source.width * source.height > MAX_PIXEL_COUNT:
-            raise build_size_error(
+            raise Image.DecompressionBombError(
                 f"image must have at most {MAX_PIXEL_COUNT} pixels, got size {source.size}"
             )
         source.thumbnail((max_side, max_side))
+        # getexif caches the tags. Without the raw block, exif_transpose does not rewrite them,
+        # which fails if any tag is malformed.
+        source.getexif()
+        source.info.pop("exif", None)
         upright = ImageOps.exif_transpose(source).convert("RGBA")
     except Image.DecompressionBombError as error:
         raise build_size_error(str(error)) from error
-    except (OSError, SyntaxError, ValueError) as error:
+    except Exception as error:
+        # For a damaged file, Pillow's plugins raise anything from IndexError to RuntimeError.
         raise ApiError("invalid_image", f"image must be one of {ACCEPTED_FORMATS}") from error
     image = Image.new("RGB", upright.size, "white")
     image.paste(upright, mask=upright)

@@ -1,3 +1,5 @@
+from io import BytesIO
+
 import pytest
 from django.core.files.base import ContentFile
 from PIL import ExifTags, Image
@@ -44,3 +46,18 @@ def test_file_over_10_megabytes_is_refused():
 
 def test_image_over_50_megapixels_is_refused():
     assert get_refusal_code(build_image_file(size=(8000, 6300))) == "image_too_large"
+
+
+def test_photo_with_a_malformed_exif_tag_is_accepted():
+    model_tag, x_resolution_tag = b"\x01\x10\x00\x02", b"\x01\x1a\x00\x02"
+    content = build_rotated_photo().read().replace(model_tag, x_resolution_tag)
+
+    assert decode_image(ContentFile(content), max_side=100).size == (40, 80)
+
+
+def test_avif_with_damaged_pixels_is_refused():
+    buffer = BytesIO()
+    Image.new("RGB", (40, 40)).save(buffer, "AVIF")
+    header, marker, pixels = buffer.getvalue().partition(b"mdat")
+
+    assert get_refusal_code(ContentFile(header + marker + bytes(len(pixels)))) == "invalid_image"
