@@ -14,7 +14,7 @@ def get_required_variable(name: str) -> str:
 
 
 SECRET_KEY = get_required_variable("SECRET_KEY")
-ALLOWED_HOSTS = env.list("ALLOWED_HOSTS")
+ALLOWED_HOSTS = get_required_variable("ALLOWED_HOSTS").replace(",", " ").split()
 
 DATABASES = {"default": env.db("DATABASE_URL")}
 DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
