@@ -5510,6 +5510,7 @@ components:
           enum:
           - phoneNumber
           - link
+          - ''
           type: string
           readOnly: true
         likeCount:
@@ -6494,6 +6495,7 @@ components:
           enum:
           - phoneNumber
           - link
+          - ''
           type: string
           readOnly: true
         likeCount:
@@ -7323,6 +7325,7 @@ components:
           - educator
           - dietitian
           - counsellor
+          - ''
           type: string
           readOnly: true
         verified:

@@ -11,6 +11,7 @@ class UserSerializer(serializers.ModelSerializer):
         model = User
         fields = ["id", "phone", "display_name", "language", "role", "staff_kind", "verified"]
         read_only_fields = ["phone", "role", "staff_kind", "verified"]
+        extra_kwargs = {"staff_kind": {"allow_blank": True}}
 
     def update(self, instance: User, validated_data: dict[str, Any]) -> User:
         # Saving the whole row could undo a concurrent revocation or deletion request.

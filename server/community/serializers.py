@@ -70,7 +70,7 @@ class PostSerializer(AuthoredContentSerializer):
             "created_at",
         ]
         read_only_fields = ["status", "contact_kind"]
-        extra_kwargs = {"text": {"default": ""}}
+        extra_kwargs = {"text": {"default": ""}, "contact_kind": {"allow_blank": True}}
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         if not attrs["text"] and not attrs["image_ids"]:

@@ -3,7 +3,9 @@
 import json
 import os
 import re
+from datetime import timedelta
 
+import httpx
 import pytest
 import schemathesis
 from django.conf import settings
@@ -11,6 +13,8 @@ from django.core.cache import cache
 from django.db import transaction
 from hypothesis import HealthCheck, Phase, given, strategies
 from hypothesis import settings as hypothesis_settings
+from schemathesis.checks import not_a_server_error
+from schemathesis.specs.openapi.checks import response_schema_conformance
 
 from core.tests.fuzzing_scenario import create_scenario
 from core.tests.helpers import create_client
@@ -18,6 +22,7 @@ from core.tests.helpers import create_client
 EXAMPLE_COUNT = int(os.environ.get("FUZZ_EXAMPLE_COUNT", "3"))
 SCHEMA = schemathesis.openapi.from_path(settings.BASE_DIR / "openapi.yaml")
 OPERATIONS = [result.ok() for result in SCHEMA.get_all_operations()]
+CHECKS = [not_a_server_error, response_schema_conformance]
 MALFORMED_VALUES = [
     "\x00",
     "\ud800",
@@ -63,8 +68,20 @@ def send_request_and_roll_back(user, case, path, body):
     return response
 
 
+def convert_response(response):
+    """Schemathesis reads httpx's responses, but not those of Django's test client."""
+    request = httpx.Request(
+        response.wsgi_request.method, response.wsgi_request.build_absolute_uri()
+    )
+    converted = httpx.Response(
+        response.status_code, headers=response.headers, content=response.content, request=request
+    )
+    converted.elapsed = timedelta()
+    return converted
+
+
 @pytest.mark.parametrize("operation", OPERATIONS, ids=lambda operation: operation.label)
-def test_generated_request_causes_no_server_error(operation):
+def test_generated_request_gets_a_documented_response(operation):
     scenario = create_scenario()
 
     @given(case=operation.as_strategy(), data=strategies.data())
@@ -79,6 +96,6 @@ def test_generated_request_causes_no_server_error(operation):
         for body in draw_bodies(data, case, scenario):
             for user in scenario.users:
                 response = send_request_and_roll_back(user, case, build_path(case, scenario), body)
-                assert response.status_code < 500
+                case.validate_response(convert_response(response), checks=CHECKS)
 
     check_case()
