@@ -7,8 +7,9 @@ from django.utils.crypto import constant_time_compare, salted_hmac
 from rest_framework import status
 
 from accounts.models import PhoneVerification, User
-from accounts.sms import SmsDeliveryError, get_sms_sender
+from accounts.sms import get_sms_sender
 from core.errors import ApiError
+from core.gateway import DeliveryError
 
 CODE_LIFETIME = timedelta(minutes=10)
 LOCK_DURATION = timedelta(minutes=15)
@@ -31,7 +32,7 @@ def send_sign_in_code(*, phone: str, language: str) -> None:
         verification.save()
     try:
         get_sms_sender().send_message(phone=phone, text=SMS_TEMPLATES[language].format(code=code))
-    except SmsDeliveryError as error:
+    except DeliveryError as error:
         raise ApiError("sms_failed", str(error), status.HTTP_503_SERVICE_UNAVAILABLE) from error
 
 

@@ -1,32 +1,23 @@
 from typing import Protocol
 
-import httpx
 from django.conf import settings
 from django.utils.module_loading import import_string
 
-GATEWAY_TIMEOUT_SECONDS = 8
-
-
-class SmsDeliveryError(Exception):
-    pass
+from core.gateway import post_to_gateway
 
 
 class SmsSender(Protocol):
     def send_message(self, *, phone: str, text: str) -> None:
-        """Raises SmsDeliveryError if the message was not accepted for delivery."""
+        """Raises DeliveryError if the message was not accepted for delivery."""
 
 
 class GatewaySmsSender:
     def send_message(self, *, phone: str, text: str) -> None:
-        try:
-            httpx.post(
-                settings.SMS_GATEWAY_URL,
-                json={"phone": phone, "text": text},
-                headers={"Authorization": f"Bearer {settings.SMS_GATEWAY_TOKEN}"},
-                timeout=GATEWAY_TIMEOUT_SECONDS,
-            ).raise_for_status()
-        except httpx.HTTPError as error:
-            raise SmsDeliveryError(f"SMS gateway request failed: {type(error).__name__}") from error
+        post_to_gateway(
+            url=settings.SMS_GATEWAY_URL,
+            token=settings.SMS_GATEWAY_TOKEN,
+            body={"phone": phone, "text": text},
+        )
 
 
 def get_sms_sender() -> SmsSender:

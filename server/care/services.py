@@ -16,7 +16,8 @@ from consultations.access import get_assigned_consultations
 from consultations.models import Consultation
 from core.dates import get_clinic_today
 from core.errors import ConflictError, IdInUseError
-from profiles.models import PatientProfile, ProfileAccessGrant
+from profiles.care_team import create_care_team_grant, revoke_care_team_grant
+from profiles.models import PatientProfile
 from profiles.services import lock_profile
 
 
@@ -54,7 +55,7 @@ def start_care_plan(
     today = get_clinic_today()
     plan = profile.care_plans.create(
         staff_user=staff_user,
-        grant=profile.grants.create(user=staff_user, role=ProfileAccessGrant.Role.CARE_TEAM),
+        grant=create_care_team_grant(profile=profile, staff_user=staff_user),
         intensive_start=today,
         next_follow_up=compute_first_due_date(today, fields["interval_months"]),
         **fields,
@@ -144,9 +145,7 @@ def end_care_plans(*, plans: QuerySet[CarePlan], ended_by: User) -> None:
         plan.next_follow_up = None
         plan.end_date = get_clinic_today()
         plan.save()
-        if plan.grant:
-            plan.grant.revoked_at = timezone.now()
-            plan.grant.save()
+        revoke_care_team_grant(plan.grant)
         if ended_by == plan.staff_user:
             notify_owner(plan, "carePlanEnded")
         else:

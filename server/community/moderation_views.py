@@ -12,7 +12,8 @@ from accounts.permissions import IsAdmin
 from community.models import Post
 from community.moderation import get_posts_awaiting_review, remove_post, report_post, restore_post
 from community.serializers import ModerationPostSerializer, PostReportSerializer
-from community.views import CommunityView, OldestFirstPagination
+from community.views import CommunityView
+from core.pagination import OldestFirstPagination
 from core.requests import get_user, validate_body
 
 

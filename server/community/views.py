@@ -27,14 +27,9 @@ from community.serializers import (
     PostSerializer,
 )
 from core.files import build_image_response
-from core.pagination import NewestFirstPagination
+from core.pagination import OldestFirstPagination
 from core.requests import get_user, validate_body
 from core.throttles import CreationThrottle
-
-
-class OldestFirstPagination(NewestFirstPagination):
-    ordering = "created_at"
-    page_size = 50
 
 
 class CommunityView(APIView):

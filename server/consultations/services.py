@@ -17,7 +17,7 @@ from consultations.models import Consultation
 from consultations.participants import get_other_participant, notify_participant
 from core.errors import ConflictError, IdInUseError
 from profiles.access import AccessLevel, get_accessible_profile
-from profiles.models import ProfileAccessGrant
+from profiles.care_team import create_care_team_grant, revoke_care_team_grant
 from profiles.services import lock_profile
 
 Status = Consultation.Status
@@ -71,9 +71,7 @@ def accept_consultation(*, consultation_id: UUID, staff_user: User) -> Consultat
             "consultation_not_open", f"status must be 'open', got {consultation.status!r}"
         )
     consultation.staff_user = staff_user
-    consultation.grant = consultation.profile.grants.create(
-        user=staff_user, role=ProfileAccessGrant.Role.CARE_TEAM
-    )
+    consultation.grant = create_care_team_grant(profile=consultation.profile, staff_user=staff_user)
     save_status(consultation, Status.ASSIGNED)
     broadcast_status_event(consultation, "assigned")
     notify_participant(consultation, consultation.profile.owner_user, "consultationAssigned")
@@ -99,7 +97,7 @@ def close_owned_consultations(*, owner: User) -> None:
 def requeue_assigned_consultations(*, staff_user: User) -> None:
     assigned = staff_user.assigned_consultations.filter(status=Status.ASSIGNED)
     for consultation in assigned.select_for_update():
-        revoke_grant(consultation)
+        revoke_care_team_grant(consultation.grant)
         consultation.staff_user = None
         consultation.staff_read_message_id = 0
         consultation.escalated_at = None
@@ -120,17 +118,11 @@ def rate_consultation(*, consultation_id: UUID, user: User, rating: int) -> Cons
 
 
 def close_locked_consultation(consultation: Consultation, user: User) -> None:
-    revoke_grant(consultation)
+    revoke_care_team_grant(consultation.grant)
     save_status(consultation, Status.CLOSED)
     broadcast_status_event(consultation, "closed")
     recipient = get_other_participant(consultation, user)
     notify_participant(consultation, recipient, "consultationClosed")
-
-
-def revoke_grant(consultation: Consultation) -> None:
-    if consultation.grant:
-        consultation.grant.revoked_at = timezone.now()
-        consultation.grant.save(update_fields=["revoked_at"])
 
 
 def save_status(consultation: Consultation, status: Consultation.Status) -> None:

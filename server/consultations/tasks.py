@@ -5,6 +5,7 @@ from django.db import transaction
 from django.utils import timezone
 
 from accounts.models import User
+from accounts.queries import get_verified_staff
 from consultations.models import Consultation, Message
 from consultations.participants import (
     count_unread_messages,
@@ -28,10 +29,9 @@ def escalate_waiting_consultations() -> None:
     ).update(escalated_at=now)
     if escalated_count == 0:
         return
-    users = User.objects.filter(is_active=True)
-    on_duty_staff = users.filter(role=User.Role.STAFF, verified=True, duty_status__is_on_duty=True)
+    on_duty_staff = get_verified_staff().filter(duty_status__is_on_duty=True)
     notify_users(
-        users=on_duty_staff or users.filter(role=User.Role.ADMIN),
+        users=on_duty_staff or User.objects.filter(role=User.Role.ADMIN),
         kind="consultationEscalated",
         route_name="Tabs",
         route_params={"screen": "Staff"},

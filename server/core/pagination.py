@@ -32,3 +32,8 @@ class NewestFirstPagination(CursorPagination):
             "required": ["results", "nextCursor"],
             "properties": {"results": schema, "nextCursor": {"type": "string", "nullable": True}},
         }
+
+
+class OldestFirstPagination(NewestFirstPagination):
+    ordering = "created_at"
+    page_size = 50

@@ -4,8 +4,9 @@ from celery import shared_task
 from django.conf import settings
 from django.core.mail import send_mail
 
+from core.gateway import DeliveryError
 from notifications.models import Notification
-from notifications.push import PushDeliveryError, PushMessage, get_push_sender
+from notifications.push import PushMessage, get_push_sender
 from notifications.push_texts import PUSH_TEXTS
 
 logger = logging.getLogger(__name__)
@@ -25,7 +26,7 @@ def send_push_message(notification_id: str) -> None:
     )
     try:
         get_push_sender().send_message(message)
-    except PushDeliveryError as error:
+    except DeliveryError as error:
         logger.warning("Notification %s was not pushed: %s", notification_id, error)
 
 

@@ -7,6 +7,7 @@ from django.db.models import Q, QuerySet
 from rest_framework import status
 
 from accounts.models import User
+from accounts.queries import get_verified_staff
 from core.errors import ApiError
 from profiles.models import PatientProfile, ProfileAccessGrant
 
@@ -49,9 +50,7 @@ def get_accessible_profile(user: User, level: AccessLevel, profile_id: UUID) -> 
 def get_care_team(profile: PatientProfile) -> QuerySet[User]:
     """Returns the staff who may read the profile's log while the owner shares it."""
     grants = profile.grants.filter(role=Role.CARE_TEAM, revoked_at=None)
-    return User.objects.filter(
-        id__in=grants.values("user_id"), role=User.Role.STAFF, verified=True, is_active=True
-    )
+    return get_verified_staff().filter(id__in=grants.values("user_id"))
 
 
 def build_grant_condition(user: User, roles: list[ProfileAccessGrant.Role]) -> Q:

@@ -5,7 +5,7 @@ from django.db import transaction
 from rest_framework.exceptions import NotFound
 
 from accounts.models import User
-from core.errors import ConflictError
+from core.errors import ConflictError, IdInUseError
 from profiles.models import PatientProfile
 
 MAX_OWNED_PROFILE_COUNT = 20
@@ -21,7 +21,7 @@ def create_profile(*, owner_user: User, fields: dict[str, Any]) -> PatientProfil
         id=fields["id"], defaults={**fields, "owner_user": owner_user}
     )
     if profile.owner_user_id != owner_user.id:
-        raise ConflictError("id_in_use", f"id {fields['id']} is in use")
+        raise IdInUseError(fields["id"])
     return profile if is_created else update_profile(profile=profile, fields=fields)
 
 

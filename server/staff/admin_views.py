@@ -7,10 +7,10 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 from rest_framework.viewsets import GenericViewSet
 
-from accounts.models import User
 from accounts.permissions import IsAdmin
+from accounts.queries import get_verified_staff
 from community.moderation import count_posts_awaiting_review
-from core.pagination import NewestFirstPagination
+from core.pagination import OldestFirstPagination
 from core.requests import get_user, validate_body
 from shop.summary import count_membership_requests, count_orders_awaiting_action
 from staff.serializers import (
@@ -25,10 +25,6 @@ from staff.services import (
     reject_application,
     revoke_verification,
 )
-
-
-class OldestFirstPagination(NewestFirstPagination):
-    ordering = "created_at"
 
 
 class PendingApplicationViewSet(ListModelMixin, GenericViewSet):
@@ -54,9 +50,7 @@ class PendingApplicationViewSet(ListModelMixin, GenericViewSet):
 class VerifiedStaffViewSet(ListModelMixin, GenericViewSet):
     permission_classes = [IsAdmin]
     serializer_class = StaffAccountSerializer
-    queryset = User.objects.filter(
-        role=User.Role.STAFF, verified=True, is_active=True
-    ).prefetch_related("staff_applications")
+    queryset = get_verified_staff().prefetch_related("staff_applications")
 
     @extend_schema(request=StaffDecisionSerializer, responses={204: None})
     @action(detail=True, methods=["post"])

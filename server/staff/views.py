@@ -2,19 +2,17 @@ from drf_spectacular.utils import extend_schema
 from rest_framework import status
 from rest_framework.request import Request
 from rest_framework.response import Response
-from rest_framework.throttling import BaseThrottle, ScopedRateThrottle
 from rest_framework.views import APIView
 
 from core.requests import get_user, validate_body
+from core.throttles import CreationThrottle
 from staff.serializers import LatestStaffApplicationSerializer, StaffApplicationSerializer
 from staff.services import submit_application, withdraw_application
 
 
 class OwnApplicationView(APIView):
+    throttle_classes = [CreationThrottle]
     throttle_scope = "staff_application"
-
-    def get_throttles(self) -> list[BaseThrottle]:
-        return [ScopedRateThrottle()] if self.request.method == "POST" else []
 
     @extend_schema(responses=LatestStaffApplicationSerializer)
     def get(self, request: Request) -> Response:
