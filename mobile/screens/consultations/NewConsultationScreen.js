@@ -1,7 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { object, string } from 'yup';
+import { object } from 'yup';
 
 import { AttachmentPicker } from './AttachmentPicker';
 import { OwnerOnlyState } from './OwnerOnlyState';
@@ -9,6 +9,7 @@ import { useOpenConsultation } from './useOpenConsultation';
 import { Card } from '../../components/Card';
 import { SubmitFooter } from '../../components/form/SubmitFooter';
 import { TextField } from '../../components/form/TextField';
+import { createRequiredTextSchema } from '../../components/form/textSchema';
 import { useDiscardGuard } from '../../components/form/useDiscardGuard';
 import { useSubmit } from '../../components/form/useSubmit';
 import { Header } from '../../components/Header';
@@ -28,14 +29,9 @@ import { CallButtons } from '../alerts/CallButtons';
 const DEFAULT_VALUES = { subject: '', text: '', attachedDayCount: 3 };
 
 function createQuestionSchema(t) {
-  const createTextSchema = (max) =>
-    string()
-      .trim()
-      .required(t('common.validation.required'))
-      .max(max, t('common.validation.maxLength', { max }));
   return object({
-    subject: createTextSchema(MAX_SUBJECT_LENGTH),
-    text: createTextSchema(MAX_MESSAGE_LENGTH),
+    subject: createRequiredTextSchema(t, MAX_SUBJECT_LENGTH),
+    text: createRequiredTextSchema(t, MAX_MESSAGE_LENGTH),
   });
 }
 

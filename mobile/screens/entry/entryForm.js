@@ -1,6 +1,7 @@
 import { lazy, mixed, object, string } from 'yup';
 
 import { createDecimalSchema, findDecimalError } from '../../components/form/decimalSchema';
+import { createTextSchema } from '../../components/form/textSchema';
 import {
   CARBS_LIMITS,
   EXERCISE_LIMITS,
@@ -70,9 +71,7 @@ export function listTypesToSave(values, types) {
 export function createEntrySchema(t, types) {
   const isAllowedTime = ({ time }) =>
     !time || Date.parse(time) <= Date.now() + MAX_FUTURE_OFFSET_MS;
-  const note = string()
-    .trim()
-    .max(MAX_NOTE_LENGTH, t('common.validation.maxLength', { max: MAX_NOTE_LENGTH }));
+  const note = createTextSchema(t, MAX_NOTE_LENGTH);
   return lazy((values) => {
     const savedTypes = listTypesToSave(values, types);
     const numberFields = savedTypes

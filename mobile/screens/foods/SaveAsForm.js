@@ -4,10 +4,10 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
-import { createNameSchema } from './fieldSchemas';
 import { Button } from '../../components/Button';
 import { SubmitFooter } from '../../components/form/SubmitFooter';
 import { TextField } from '../../components/form/TextField';
+import { createRequiredTextSchema } from '../../components/form/textSchema';
 import { useSubmit } from '../../components/form/useSubmit';
 import { Column } from '../../components/Layout';
 import { useToast } from '../../components/toast';
@@ -18,7 +18,7 @@ export function SaveAsForm({ actionLabel, label, placeholder, existingNames, dis
   const { t } = useTranslation();
   const { showSuccess } = useToast();
   const [isOpen, setIsOpen] = useState(false);
-  const nameSchema = createNameSchema(t, MAX_NAME_LENGTH).notOneOf(
+  const nameSchema = createRequiredTextSchema(t, MAX_NAME_LENGTH).notOneOf(
     existingNames,
     t('foods.form.duplicateName'),
   );

@@ -2,11 +2,11 @@ import { lazy, object, string } from 'yup';
 
 import {
   createGramsSchema,
-  createNameSchema,
   createOptionalGramsSchema,
   formatNumberFields,
   parseNumberFields,
 } from './fieldSchemas';
+import { createRequiredTextSchema } from '../../components/form/textSchema';
 import { getNutrientLimits } from '../../domain/foods/customFoods';
 import { GRAMS_LIMITS, MAX_FOOD_NAME_LENGTH } from '../../domain/foods/limits';
 
@@ -33,7 +33,7 @@ export function createCustomFoodSchema(t) {
       servingGrams: servingGrams > 0 ? servingGrams : undefined,
     });
     return object({
-      name: createNameSchema(t, MAX_FOOD_NAME_LENGTH),
+      name: createRequiredTextSchema(t, MAX_FOOD_NAME_LENGTH),
       basis: string().required(),
       servingGrams: createOptionalGramsSchema(t, GRAMS_LIMITS),
       carbsG: createGramsSchema(t, limits),

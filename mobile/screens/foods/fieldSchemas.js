@@ -3,14 +3,6 @@ import { lazy, string } from 'yup';
 import { createDecimalSchema } from '../../components/form/decimalSchema';
 import { parseDecimal } from '../../domain/numbers';
 
-export function createTextSchema(t, max) {
-  return string().trim().max(max, t('common.validation.maxLength', { max }));
-}
-
-export function createNameSchema(t, max) {
-  return createTextSchema(t, max).required(t('common.validation.required'));
-}
-
 export function createGramsSchema(t, limits) {
   return createDecimalSchema(t, { limits, unit: t('common.units.grams') });
 }

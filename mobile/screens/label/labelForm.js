@@ -1,6 +1,7 @@
 import { lazy, object, string } from 'yup';
 
 import { createDecimalSchema } from '../../components/form/decimalSchema';
+import { createRequiredTextSchema } from '../../components/form/textSchema';
 import { getNutrientLimits } from '../../domain/foods/customFoods';
 import { GRAMS_LIMITS, MAX_FOOD_NAME_LENGTH, PER_100G_LIMITS } from '../../domain/foods/limits';
 import { parseDecimal } from '../../domain/numbers';
@@ -10,7 +11,7 @@ import {
   getServingVolume,
   getSizeUnit,
 } from '../../domain/nutritionLabels';
-import { createGramsSchema, createNameSchema } from '../foods/fieldSchemas';
+import { createGramsSchema } from '../foods/fieldSchemas';
 
 // Leaves room for the volume that convertToFoodFields appends.
 const MAX_NAME_LENGTH = MAX_FOOD_NAME_LENGTH - 20;
@@ -63,7 +64,7 @@ export function createFigureSchema(t, label) {
 export function createLabelSchema(t, reading) {
   return lazy((values) =>
     createFigureSchema(t, convertToLabel(values, reading)).shape({
-      name: values.shouldSaveFood ? createNameSchema(t, MAX_NAME_LENGTH) : string(),
+      name: values.shouldSaveFood ? createRequiredTextSchema(t, MAX_NAME_LENGTH) : string(),
     }),
   );
 }

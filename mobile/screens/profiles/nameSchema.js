@@ -1,11 +1,7 @@
-import { string } from 'yup';
-
+import { createRequiredTextSchema } from '../../components/form/textSchema';
 import { MAX_NAME_LENGTH } from '../../domain/limits';
 
 /** A yup schema for a profile's name or a user's display name. */
 export function createNameSchema(t) {
-  return string()
-    .trim()
-    .required(t('common.validation.required'))
-    .max(MAX_NAME_LENGTH, t('common.validation.maxLength', { max: MAX_NAME_LENGTH }));
+  return createRequiredTextSchema(t, MAX_NAME_LENGTH);
 }

@@ -1,8 +1,6 @@
-import { string } from 'yup';
-
+import { createTextSchema } from '../../../components/form/textSchema';
 import { MAX_CARE_NOTES_LENGTH } from '../../../domain/carePlans';
 
 export function createNotesSchema(t) {
-  const max = MAX_CARE_NOTES_LENGTH;
-  return string().trim().max(max, t('common.validation.maxLength', { max }));
+  return createTextSchema(t, MAX_CARE_NOTES_LENGTH);
 }

@@ -2,18 +2,14 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useImperativeHandle, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { object } from 'yup';
 
 import { useCreateCommentMutation } from '../../../api/communityApi';
 import { Field } from '../../../components/form/Field';
-import { Input } from '../../../components/form/Input';
-import { InputFrame } from '../../../components/form/InputFrame';
+import { MessageInput } from '../../../components/form/MessageInput';
 import { useDiscardGuard } from '../../../components/form/useDiscardGuard';
 import { useSubmit } from '../../../components/form/useSubmit';
-import { IconButton } from '../../../components/IconButton';
 import { ErrorNotice } from '../../../components/Notice';
-import { SPACING } from '../../../constants/theme';
 import { computeSubmissionId, MAX_COMMENT_LENGTH } from '../../../domain/community';
 import { useServices } from '../../../store/dependencies';
 import { CharacterCount, createCountedTextSchema } from '../CharacterCount';
@@ -55,36 +51,20 @@ export function CommentForm({ ref, postId, onSent }) {
       <ErrorNotice error={submitError} />
       {submitError?.code?.startsWith('display_name_') && <IdentityRow />}
       <Field error={error?.message}>
-        <InputFrame hasError={Boolean(error)} style={styles.frame}>
-          <Input
-            ref={inputRef}
-            multiline
-            aria-label={t('community.comments.write')}
-            placeholder={t('community.comments.write')}
-            value={value}
-            onChangeText={onChange}
-            readOnly={isSubmitting}
-            style={styles.input}
-          />
-          <IconButton
-            icon="arrow-up"
-            color="onTone"
-            background="primary"
-            label={t('community.comments.send')}
-            disabled={!hasText || isSubmitting}
-            onPress={handleSubmit(sendWithName)}
-            style={styles.sendButton}
-          />
-        </InputFrame>
+        <MessageInput
+          ref={inputRef}
+          label={t('community.comments.write')}
+          sendLabel={t('community.comments.send')}
+          value={value}
+          onChangeText={onChange}
+          readOnly={isSubmitting}
+          hasError={Boolean(error)}
+          canSend={hasText && !isSubmitting}
+          onSend={handleSubmit(sendWithName)}
+        />
         {hasText && <CharacterCount text={value} maxLength={MAX_COMMENT_LENGTH} />}
       </Field>
       {namePrompt}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  frame: { paddingRight: SPACING.sm },
-  input: { maxHeight: 120 },
-  sendButton: { marginVertical: SPACING.xs },
-});

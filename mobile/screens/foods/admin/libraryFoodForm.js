@@ -1,5 +1,6 @@
 import { array, object, string } from 'yup';
 
+import { createRequiredTextSchema, createTextSchema } from '../../../components/form/textSchema';
 import {
   PORTION_GRAMS_LIMITS,
   MAX_ALIAS_COUNT,
@@ -9,9 +10,7 @@ import {
 import { parseDecimal } from '../../../domain/numbers';
 import {
   createGramsSchema,
-  createNameSchema,
   createOptionalGramsSchema,
-  createTextSchema,
   formatNumberFields,
   parseNumberFields,
 } from '../fieldSchemas';
@@ -68,7 +67,7 @@ export function convertToLibraryFoodFields(values) {
 
 export function createLibraryFoodSchema(t) {
   const nameSchemas = {
-    name: createNameSchema(t, MAX_FOOD_NAME_LENGTH),
+    name: createRequiredTextSchema(t, MAX_FOOD_NAME_LENGTH),
     nameZh: createTextSchema(t, MAX_FOOD_NAME_LENGTH),
   };
   const aliasMessage = t('foods.admin.aliasLimit', {

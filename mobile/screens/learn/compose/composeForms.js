@@ -1,5 +1,6 @@
-import * as yup from 'yup';
+import { object, string } from 'yup';
 
+import { createRequiredTextSchema, createTextSchema } from '../../../components/form/textSchema';
 import { ARTICLE_MAX_LENGTHS } from '../../../domain/articles';
 import { LECTURE_MAX_LENGTHS } from '../../../domain/lectures';
 
@@ -10,16 +11,8 @@ export const ARTICLE_DRAFT_DOCUMENT = {
   keepAfterSignOut: true,
 };
 
-function createTextSchema(t, max) {
-  return yup.string().trim().max(max, t('common.validation.maxLength', { max }));
-}
-
-function createRequiredTextSchema(t, max) {
-  return createTextSchema(t, max).required(t('common.validation.required'));
-}
-
 export function createArticleSchema(t) {
-  return yup.object({
+  return object({
     title: createRequiredTextSchema(t, ARTICLE_MAX_LENGTHS.title),
     summary: createRequiredTextSchema(t, ARTICLE_MAX_LENGTHS.summary),
     body: createRequiredTextSchema(t, ARTICLE_MAX_LENGTHS.body),
@@ -38,10 +31,10 @@ export function getArticleValues({
 
 /** The server validates the range of `startAt` and the format of the URLs. */
 export function createLectureSchema(t) {
-  return yup.object({
+  return object({
     title: createRequiredTextSchema(t, LECTURE_MAX_LENGTHS.title),
     description: createTextSchema(t, LECTURE_MAX_LENGTHS.description),
-    startAt: yup.string().required(t('learn.lectureEditor.invalid.startAt')),
+    startAt: string().required(t('learn.lectureEditor.invalid.startAt')),
     streamUrl: createRequiredTextSchema(t, LECTURE_MAX_LENGTHS.streamUrl),
     replayUrl: createTextSchema(t, LECTURE_MAX_LENGTHS.replayUrl),
   });

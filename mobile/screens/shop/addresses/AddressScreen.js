@@ -10,6 +10,7 @@ import { useDeleteAddressMutation, useSaveAddressMutation } from '../../../api/s
 import { Card } from '../../../components/Card';
 import { SubmitFooter } from '../../../components/form/SubmitFooter';
 import { TextField } from '../../../components/form/TextField';
+import { createRequiredTextSchema } from '../../../components/form/textSchema';
 import { useDiscardGuard } from '../../../components/form/useDiscardGuard';
 import { useSubmit } from '../../../components/form/useSubmit';
 import { Header } from '../../../components/Header';
@@ -22,7 +23,6 @@ import { useServices } from '../../../store/dependencies';
 import { selectPreferences } from '../../../store/preferencesSlice';
 import { selectUser } from '../../../store/sessionSlice';
 import { ConfirmedActionButton } from '../ConfirmedActionButton';
-import { createRequiredTextSchema } from '../textSchema';
 
 function createAddressSchema(t) {
   return object({

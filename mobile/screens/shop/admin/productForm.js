@@ -1,10 +1,10 @@
 import { object, string } from 'yup';
 
 import { createDecimalSchema } from '../../../components/form/decimalSchema';
+import { createRequiredTextSchema } from '../../../components/form/textSchema';
 import { parseDecimal } from '../../../domain/numbers';
 import { PRICE_LIMITS, PRODUCT_MAX_LENGTHS, STOCK_LIMITS } from '../../../domain/shop/limits';
 import { convertToDecimalString, convertToFen } from '../../../domain/shop/money';
-import { createRequiredTextSchema } from '../textSchema';
 
 const NEW_PRODUCT = {
   category: 'cgm',
