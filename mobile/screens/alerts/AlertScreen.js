@@ -21,6 +21,7 @@ import { BAND_LIMITS_MGDL } from '../../domain/glucose/classification';
 import { convertMgdlToMmol } from '../../domain/glucose/units';
 import { formatEntryQuantity, formatGlucoseQuantity } from '../../locales/entryFormatters';
 import { formatEntryTime } from '../../locales/formatters';
+import { getProfileTextOptions } from '../../locales/profileTextOptions';
 import { useProfile } from '../../store/profileHooks';
 import { formatEntryValues } from '../entry/entryLabels';
 
@@ -57,10 +58,8 @@ export function AlertScreen({ navigation, route }) {
   const profile = useProfile(profileId);
   const kind = getAlertKind(entry);
   const { tone, steps, isUrgent, offersHelpline, recheckKind } = ALERT_CONTENT[kind];
-  const isOwnLog = profile.accessRole === 'owner' && !profile.isGuardian;
   const textOptions = {
-    name: profile.name,
-    context: isOwnLog ? 'self' : undefined,
+    ...getProfileTextOptions(profile),
     lowLimit: formatGlucoseQuantity(t, convertMgdlToMmol(BAND_LIMITS_MGDL.low), profile.unit),
   };
 

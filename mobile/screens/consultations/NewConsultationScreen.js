@@ -22,6 +22,7 @@ import { SwitchRow } from '../../components/SwitchRow';
 import { Text } from '../../components/Text';
 import { MAX_MESSAGE_LENGTH, MAX_SUBJECT_LENGTH } from '../../domain/consultations';
 import { isOwnProfile } from '../../domain/profiles';
+import { getProfileTextOptions } from '../../locales/profileTextOptions';
 import { useServices } from '../../store/dependencies';
 import { useProfile } from '../../store/profileHooks';
 import { CallButtons } from '../alerts/CallButtons';
@@ -114,7 +115,7 @@ export function NewConsultationScreen({ navigation, route }) {
       header={
         <Header
           title={t('consultations.form.title')}
-          subtitle={t('consultations.form.subtitle', { name: profile.name })}
+          subtitle={t('consultations.form.subtitle', getProfileTextOptions(profile))}
         />
       }
       footer={

@@ -16,6 +16,7 @@ import { Text } from '../../components/Text';
 import { useToast } from '../../components/toast';
 import { canEditLog } from '../../domain/profiles';
 import { formatInstant } from '../../locales/formatters';
+import { getProfileTextOptions } from '../../locales/profileTextOptions';
 import { useImportActions, useImportList } from '../../store/fileImportHooks';
 
 function ImportRow({ summary, onRemove }) {
@@ -58,7 +59,10 @@ export function ImportList({ profile }) {
     hideToast();
     const isConfirmed = await confirmAction({
       title: t('fileImport.history.confirmTitle'),
-      message: t('fileImport.history.confirmMessage', { fileName, name: profile.name }),
+      message: t('fileImport.history.confirmMessage', {
+        fileName,
+        ...getProfileTextOptions(profile),
+      }),
       confirmLabel: t('fileImport.history.confirm'),
       tone: 'danger',
     });

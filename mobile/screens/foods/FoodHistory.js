@@ -6,6 +6,7 @@ import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { summarizeFoodHistory } from '../../domain/foods/mealHistory';
 import { formatGlucoseQuantity, formatInsulinQuantity } from '../../locales/entryFormatters';
+import { getProfileTextOptions } from '../../locales/profileTextOptions';
 import { HISTORY_DAY_COUNT } from '../../store/foods/useFoodUsage';
 
 function describeGlucoseChange(t, { medianChangeMmol, measuredMealCount }, unit) {
@@ -29,7 +30,9 @@ export function FoodHistory({ foodId, profile, pastMeals }) {
       <Row accessible gap="md" align="flex-start">
         <IconBadge icon="analytics" />
         <Column fill gap="xs">
-          <Text variant="bodyStrong">{t('foods.history.title', { name: profile.name })}</Text>
+          <Text variant="bodyStrong">
+            {t('foods.history.title', getProfileTextOptions(profile))}
+          </Text>
           <Text variant="caption">{describeGlucoseChange(t, summary, profile.unit)}</Text>
           {summary.insulinMealCount > 0 && (
             <Text variant="caption">

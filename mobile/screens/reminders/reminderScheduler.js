@@ -3,6 +3,7 @@ import { Mutex } from 'async-mutex';
 import { canEditLog } from '../../domain/profiles';
 import { getReminderDayRange, getReminderEntryType, listReminders } from '../../domain/reminders';
 import { formatInstant } from '../../locales/formatters';
+import { getProfileTextOptions } from '../../locales/profileTextOptions';
 import { getReminderSettings } from '../../store/reminderSettings';
 
 const LOG_ID_PREFIX = 'reminder:';
@@ -16,7 +17,7 @@ function createNotification(t, profile, { kind, time, dailyTime }) {
   return {
     id: `${LOG_ID_PREFIX}${profile.id}:${kind}:${time ?? dailyTime}`,
     title: t(`reminders.notification.titles.${kind}`),
-    body: t('reminders.notification.body', { name: profile.name }),
+    body: t('reminders.notification.body', getProfileTextOptions(profile)),
     route: { name: 'AddEntry', params },
     isTimeSensitive: true,
     time,

@@ -12,6 +12,7 @@ import { useDialogs } from '../../../components/dialogs/DialogProvider';
 import { SubmitFooter } from '../../../components/form/SubmitFooter';
 import { useSubmit } from '../../../components/form/useSubmit';
 import { useToast } from '../../../components/toast';
+import { getProfileTextOptions } from '../../../locales/profileTextOptions';
 
 export function CaregiverSheet({ profile, caregiver, onDismiss }) {
   const { t } = useTranslation();
@@ -32,7 +33,7 @@ export function CaregiverSheet({ profile, caregiver, onDismiss }) {
   const [confirmRevocation, revocationState] = useSubmit(async () => {
     const isConfirmed = await confirmAction({
       title: t('profiles.revoke.title', { caregiver: caregiverName }),
-      message: t('profiles.revoke.message', { name: profile.name }),
+      message: t('profiles.revoke.message', getProfileTextOptions(profile)),
       confirmLabel: t('profiles.revoke.action'),
       tone: 'danger',
     });

@@ -15,13 +15,15 @@ import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { ScrollBody } from '../../../components/ScrollBody';
 import { SectionHeader } from '../../../components/SectionHeader';
+import { getProfileTextOptions } from '../../../locales/profileTextOptions';
 import { useProfile } from '../../../store/profileHooks';
 import { createDisplayNameSchema, DisplayNameField } from '../../me/DisplayNameField';
 import { useDisplayName } from '../../me/useDisplayName';
 
 export function InviteCaregiverScreen({ route }) {
   const { t } = useTranslation();
-  const { id: profileId, name } = useProfile(route.params.profileId);
+  const { profileId } = route.params;
+  const textOptions = getProfileTextOptions(useProfile(profileId));
   const { initialDisplayName, saveDisplayName } = useDisplayName();
   const [createInvitation, { data: createdInvitation }] = useCreateInvitationMutation();
   const [role, setRole] = useState('editor');
@@ -38,7 +40,10 @@ export function InviteCaregiverScreen({ route }) {
   });
 
   const header = (
-    <Header title={t('profiles.invite.title')} subtitle={t('profiles.invite.subtitle', { name })} />
+    <Header
+      title={t('profiles.invite.title')}
+      subtitle={t('profiles.invite.subtitle', textOptions)}
+    />
   );
   if (createdInvitation) return <InvitationCodeView header={header} {...createdInvitation} />;
   return (
@@ -60,7 +65,7 @@ export function InviteCaregiverScreen({ route }) {
             <DisplayNameField control={control} />
           </Card>
         )}
-        <Notice icon="lock-closed" message={t('profiles.invite.notice', { name })} />
+        <Notice icon="lock-closed" message={t('profiles.invite.notice', textOptions)} />
       </ScrollBody>
     </Screen>
   );
