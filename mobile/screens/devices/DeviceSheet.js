@@ -5,13 +5,13 @@ import { object } from 'yup';
 
 import { useUnpairDeviceMutation, useUpdateDeviceMutation } from '../../api/devicesApi';
 import { BottomSheet } from '../../components/BottomSheet';
+import { ConfirmedActionButton } from '../../components/ConfirmedActionButton';
 import { SubmitFooter } from '../../components/form/SubmitFooter';
 import { TextField } from '../../components/form/TextField';
 import { useSubmit } from '../../components/form/useSubmit';
 import { useToast } from '../../components/toast';
 import { joinDetails } from '../../locales/formatters';
 import { createNameSchema } from '../profiles/nameSchema';
-import { ConfirmedActionButton } from '../shop/ConfirmedActionButton';
 
 function RenameForm({ device: { profileId, id, name }, onSaved }) {
   const { t } = useTranslation();

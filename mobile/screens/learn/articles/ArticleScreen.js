@@ -5,6 +5,7 @@ import { ArticleCard } from './ArticleCards';
 import { ArticleContent } from './ArticleContent';
 import { formatReadingTime } from './articleLabels';
 import { useDeleteArticleMutation, useListArticlesInfiniteQuery } from '../../../api/learningApi';
+import { ConfirmedActionButton } from '../../../components/ConfirmedActionButton';
 import { Header, HeaderButton } from '../../../components/Header';
 import { Screen } from '../../../components/Screen';
 import { ScrollBody } from '../../../components/ScrollBody';
@@ -13,7 +14,6 @@ import { useToast } from '../../../components/toast';
 import { formatInstant, joinDetails } from '../../../locales/formatters';
 import { removeSavedArticle, useArticle } from '../../../store/savedArticles';
 import { selectUser } from '../../../store/sessionSlice';
-import { ConfirmedButton } from '../ConfirmedButton';
 import { ContentState } from '../ContentState';
 
 function NextArticle({ article: { id, topic, language } }) {
@@ -72,10 +72,17 @@ export function ArticleScreen({ navigation, route }) {
               />
               <NextArticle article={article} />
               {(isAuthor || user.role === 'admin') && (
-                <ConfirmedButton
-                  textKey="learn.deleteArticle"
-                  icon="trash"
-                  onConfirm={handleDelete}
+                <ConfirmedActionButton
+                  variant="plain"
+                  tone="danger"
+                  icon="trash-outline"
+                  label={t('learn.deleteArticle.label')}
+                  confirmation={{
+                    title: t('learn.deleteArticle.title'),
+                    message: t('learn.deleteArticle.message'),
+                  }}
+                  successMessage={t('learn.deleteArticle.done')}
+                  runAction={handleDelete}
                 />
               )}
             </>

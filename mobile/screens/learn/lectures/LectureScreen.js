@@ -13,6 +13,7 @@ import {
 } from '../../../api/learningApi';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { ConfirmedActionButton } from '../../../components/ConfirmedActionButton';
 import { Divider } from '../../../components/Divider';
 import { Header } from '../../../components/Header';
 import { Row } from '../../../components/Layout';
@@ -25,7 +26,6 @@ import { useNow } from '../../../components/useNow';
 import { getLectureStatus } from '../../../domain/lectures';
 import { selectUser } from '../../../store/sessionSlice';
 import { Byline } from '../Byline';
-import { ConfirmedButton } from '../ConfirmedButton';
 import { ContentState } from '../ContentState';
 
 const COUNTDOWN_INTERVAL_MS = 1000;
@@ -47,11 +47,17 @@ function StaffActions({ lecture, status }) {
   return (
     <>
       {isHost && status === 'live' && (
-        <ConfirmedButton
-          textKey="learn.endLecture"
+        <ConfirmedActionButton
           variant="tinted"
+          tone="danger"
           icon="stop-circle"
-          onConfirm={() => endLecture(lecture.id).unwrap()}
+          label={t('learn.endLecture.label')}
+          confirmation={{
+            title: t('learn.endLecture.title'),
+            message: t('learn.endLecture.message'),
+          }}
+          successMessage={t('learn.endLecture.done')}
+          runAction={() => endLecture(lecture.id).unwrap()}
         />
       )}
       {isHost && (
@@ -63,7 +69,18 @@ function StaffActions({ lecture, status }) {
         />
       )}
       {(isHost || user.role === 'admin') && (
-        <ConfirmedButton textKey="learn.deleteLecture" icon="trash" onConfirm={handleDelete} />
+        <ConfirmedActionButton
+          variant="plain"
+          tone="danger"
+          icon="trash-outline"
+          label={t('learn.deleteLecture.label')}
+          confirmation={{
+            title: t('learn.deleteLecture.title'),
+            message: t('learn.deleteLecture.message'),
+          }}
+          successMessage={t('learn.deleteLecture.done')}
+          runAction={handleDelete}
+        />
       )}
     </>
   );

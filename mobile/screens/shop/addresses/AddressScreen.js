@@ -8,6 +8,7 @@ import { object } from 'yup';
 import { LocationSuggestion } from './LocationSuggestion';
 import { useDeleteAddressMutation, useSaveAddressMutation } from '../../../api/shopApi';
 import { Card } from '../../../components/Card';
+import { ConfirmedActionButton } from '../../../components/ConfirmedActionButton';
 import { SubmitFooter } from '../../../components/form/SubmitFooter';
 import { TextField } from '../../../components/form/TextField';
 import { createRequiredTextSchema } from '../../../components/form/textSchema';
@@ -22,7 +23,6 @@ import { getErrorMessage } from '../../../locales/errorMessages';
 import { useServices } from '../../../store/dependencies';
 import { selectPreferences } from '../../../store/preferencesSlice';
 import { selectUser } from '../../../store/sessionSlice';
-import { ConfirmedActionButton } from '../ConfirmedActionButton';
 
 function createAddressSchema(t) {
   return object({

@@ -7,6 +7,7 @@ import {
   useListMembershipsInfiniteQuery,
   useRemoveMembershipRequestMutation,
 } from '../../../api/shopApi';
+import { ConfirmedActionButton } from '../../../components/ConfirmedActionButton';
 import { EmptyState } from '../../../components/EmptyState';
 import { Header } from '../../../components/Header';
 import { HeaderTabs } from '../../../components/HeaderTabs';
@@ -16,7 +17,6 @@ import { PagedListBody } from '../../../components/PagedListBody';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
 import { SPACING } from '../../../constants/theme';
-import { ConfirmedActionButton } from '../ConfirmedActionButton';
 import { CustomerRow, getCustomerName } from '../CustomerRow';
 import { describeMembership } from '../membership/MemberCard';
 

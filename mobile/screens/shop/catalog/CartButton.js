@@ -1,13 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { HeaderButton } from '../../../components/Header';
-import { Text } from '../../../components/Text';
-import { BRAND_COLORS } from '../../../constants/colors';
-import { RADIUS, SPACING } from '../../../constants/theme';
+import { BadgedHeaderButton } from '../../../components/BadgedHeaderButton';
 import { computeSum } from '../../../domain/numbers';
 import { useCart } from '../../../store/useCart';
+import { formatBadgeCount } from '../../notifications/unreadCount';
 
 /** Returns to the cart if it is already open, with its chosen address. */
 export function openCart(navigation) {
@@ -19,35 +16,11 @@ export function CartButton() {
   const navigation = useNavigation();
   const count = computeSum(useCart().items.map(({ qty }) => qty ?? 1));
   return (
-    <View>
-      <HeaderButton
-        icon="cart-outline"
-        label={t('shop.cart.open', { count })}
-        onPress={() => openCart(navigation)}
-      />
-      {count > 0 && (
-        <View aria-hidden style={styles.badge}>
-          <Text variant="small" color="header" maxFontSizeMultiplier={1.2}>
-            {count}
-          </Text>
-        </View>
-      )}
-    </View>
+    <BadgedHeaderButton
+      icon="cart-outline"
+      label={t('shop.cart.open', { count })}
+      badgeText={formatBadgeCount(count)}
+      onPress={() => openCart(navigation)}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  badge: {
-    position: 'absolute',
-    top: -3,
-    right: -3,
-    minWidth: 20,
-    height: 20,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: SPACING.xs,
-    borderRadius: RADIUS.full,
-    backgroundColor: BRAND_COLORS.island,
-    pointerEvents: 'none',
-  },
-});

@@ -6,6 +6,7 @@ import {
   useRequestMembershipMutation,
   useWithdrawMembershipRequestMutation,
 } from '../../../api/shopApi';
+import { ConfirmedActionButton } from '../../../components/ConfirmedActionButton';
 import { SubmitFooter } from '../../../components/form/SubmitFooter';
 import { useSubmit } from '../../../components/form/useSubmit';
 import { Header } from '../../../components/Header';
@@ -19,7 +20,6 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { ChartSkeleton } from '../../../components/Skeleton';
 import { useToast } from '../../../components/toast';
 import { BrowseShopButton } from '../BrowseShopButton';
-import { ConfirmedActionButton } from '../ConfirmedActionButton';
 
 const BENEFITS = [
   { name: 'prices', icon: 'pricetags', tone: 'carbs' },

@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { useChangeOrderStatusMutation } from '../../../api/shopApi';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
+import { ConfirmedActionButton } from '../../../components/ConfirmedActionButton';
 import { SubmitFooter } from '../../../components/form/SubmitFooter';
 import { TextField } from '../../../components/form/TextField';
 import { useSubmit } from '../../../components/form/useSubmit';
 import { useToast } from '../../../components/toast';
 import { MAX_TRACKING_NUMBER_LENGTH } from '../../../domain/shop/limits';
 import { formatYuan } from '../../../domain/shop/money';
-import { ConfirmedActionButton } from '../ConfirmedActionButton';
 
 function ShipmentSheet({ order, onDismiss }) {
   const { t } = useTranslation();

@@ -4,10 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { useWithdrawStaffApplicationMutation } from '../../../api/staffApi';
 import { Button } from '../../../components/Button';
-import { useDialogs } from '../../../components/dialogs/DialogProvider';
-import { SubmitFooter } from '../../../components/form/SubmitFooter';
-import { useSubmit } from '../../../components/form/useSubmit';
-import { useToast } from '../../../components/toast';
+import { ConfirmedActionButton } from '../../../components/ConfirmedActionButton';
 import { selectProfiles, selectUser } from '../../../store/sessionSlice';
 import { refreshSession } from '../../../store/sessionThunks';
 
@@ -15,30 +12,21 @@ import { refreshSession } from '../../../store/sessionThunks';
 function WithdrawButton({ textKey }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { confirmAction } = useDialogs();
-  const { showSuccess } = useToast();
   const [withdrawApplication] = useWithdrawStaffApplicationMutation();
-  const label = t(`${textKey}.action`);
 
-  const [confirmWithdrawal, submitState] = useSubmit(async () => {
-    const isConfirmed = await confirmAction({
-      title: t(`${textKey}.title`),
-      message: t(`${textKey}.message`),
-      confirmLabel: label,
-    });
-    if (!isConfirmed) return;
+  async function withdrawAndRefresh() {
     await withdrawApplication().unwrap();
     await dispatch(refreshSession());
-    showSuccess(t(`${textKey}.done`));
-  });
+  }
 
   return (
-    <SubmitFooter
+    <ConfirmedActionButton
       variant="plain"
       tone="neutral"
-      label={label}
-      state={submitState}
-      onPress={confirmWithdrawal}
+      label={t(`${textKey}.action`)}
+      confirmation={{ title: t(`${textKey}.title`), message: t(`${textKey}.message`) }}
+      successMessage={t(`${textKey}.done`)}
+      runAction={withdrawAndRefresh}
     />
   );
 }

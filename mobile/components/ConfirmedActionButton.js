@@ -1,7 +1,7 @@
-import { Button } from '../../components/Button';
-import { useDialogs } from '../../components/dialogs/DialogProvider';
-import { useSubmit } from '../../components/form/useSubmit';
-import { useToast } from '../../components/toast';
+import { Button } from './Button';
+import { useDialogs } from './dialogs/DialogProvider';
+import { useSubmit } from './form/useSubmit';
+import { useToast } from './toast';
 
 /**
  * Asks `confirmation` (`{ title, message, cancelLabel? }`), then awaits `runAction()`. The result is
