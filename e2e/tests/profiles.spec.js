@@ -47,7 +47,7 @@ test('an invited caregiver has the log until the owner revokes access', async ({
     await signIn(page, owner.user.phone);
     await openProfile(page);
     await getButton(page, 'Invite a caregiver').click();
-    await getTextbox(page, 'Your name').fill('Mum');
+    await getTextbox(page, 'Your display name').fill('Mum');
     await getButton(page, 'Create code').click();
     await getButton(page, 'Share code').click();
   });
@@ -57,7 +57,7 @@ test('an invited caregiver has the log until the owner revokes access', async ({
     await signIn(caregiverPage, createPhoneNumber());
     await getRow(caregiverPage, 'I have an invitation code').click();
     await getTextbox(caregiverPage, 'Invitation code').fill(message);
-    await getTextbox(caregiverPage, 'Your name').fill('Dad');
+    await getTextbox(caregiverPage, 'Your display name').fill('Dad');
     await getButton(caregiverPage, 'Join').click();
     await openTab(caregiverPage, 'Log');
     await expect(caregiverPage.getByRole('button', { name: /7\.3 mmol\/L/ })).toBeVisible();
@@ -90,7 +90,7 @@ test('an owner who joins another profile lands on its Home', async ({ page }) =>
 
   await getButton(page, 'I have an invitation code').click();
   await getTextbox(page, 'Invitation code').fill((await createInvitationCode(owner)).toLowerCase());
-  await getTextbox(page, 'Your name').fill('Anna');
+  await getTextbox(page, 'Your display name').fill('Anna');
   await getButton(page, 'Join').click();
 
   await expect(getText(page, /^7\.3/).first()).toBeVisible();

@@ -1,3 +1,4 @@
+import { formatPhoneNumber } from '../../mobile/locales/phoneFormatters';
 import { confirmDialog, getButton, getText, getTextbox, signIn } from '../support/actions';
 import { callApi, createPatientAccount } from '../support/api';
 import { API_URL } from '../support/environment';
@@ -158,7 +159,8 @@ test('an admin activates a requested membership', async ({ page, openDevice }) =
 
   const adminPage = await openDevice();
   await signInToStaffScreen(adminPage, testLogins.admin, 'Membership requests');
-  await getButton(adminPage.getByRole('group', { name: user.phone }), 'Activate').click();
+  const request = adminPage.getByRole('group', { name: formatPhoneNumber(user.phone) });
+  await getButton(request, 'Activate').click();
   await confirmDialog(adminPage, 'Activate');
   await expect(getText(adminPage, 'Membership activated')).toBeVisible();
 

@@ -16,6 +16,7 @@ import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { useToast } from '../../components/toast';
 import { isOwnProfile } from '../../domain/profiles';
+import { getProfileTextOptions } from '../../locales/profileTextOptions';
 import { selectProfiles } from '../../store/sessionSlice';
 import { deleteAccount } from '../../store/sessionThunks';
 import { ListSection } from '../me/ListSection';
@@ -35,13 +36,13 @@ function ExportSection() {
   if (ownProfiles.length === 0) return null;
   return (
     <ListSection title={t('account.deletion.exportFirst')}>
-      {ownProfiles.map(({ id, name }) => (
+      {ownProfiles.map((profile) => (
         <ListRow
-          key={id}
+          key={profile.id}
           icon="document-text"
-          title={t('account.deletion.export', { name })}
+          title={t('account.deletion.export', getProfileTextOptions(profile))}
           subtitle={t('me.exportHint')}
-          onPress={() => navigation.navigate('Export', { profileId: id })}
+          onPress={() => navigation.navigate('Export', { profileId: profile.id })}
         />
       ))}
     </ListSection>

@@ -8,6 +8,7 @@ import { QueryState } from '../../components/QueryState';
 import { SectionHeader } from '../../components/SectionHeader';
 import { ListSkeleton } from '../../components/Skeleton';
 import { joinDetails } from '../../locales/formatters';
+import { getProfileTextOptions } from '../../locales/profileTextOptions';
 import { ListSection } from '../me/ListSection';
 import { InvitationList } from '../profiles/sharing/InvitationList';
 import { MemberList } from '../profiles/sharing/MemberList';
@@ -34,7 +35,7 @@ export function LogReaders({ profile }) {
   const query = useGetSharingQuery(profile.id);
   return (
     <>
-      <SectionHeader title={t('account.privacy.readers', { name: profile.name })} />
+      <SectionHeader title={t('account.privacy.readers', getProfileTextOptions(profile))} />
       <QueryState query={query} skeleton={<ListSkeleton rowCount={2} />}>
         {({ caregivers, careTeam, invitations }) => (
           <>

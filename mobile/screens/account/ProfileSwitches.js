@@ -7,6 +7,7 @@ import { Notice } from '../../components/Notice';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useToast } from '../../components/toast';
 import { isOwnProfile } from '../../domain/profiles';
+import { getProfileTextOptions } from '../../locales/profileTextOptions';
 import { updateProfile } from '../../store/profileThunks';
 import { ListSection } from '../me/ListSection';
 
@@ -16,7 +17,7 @@ export function ProfileSwitches({ profile }) {
   const { confirmAction } = useDialogs();
   const { showError } = useToast();
   const [pendingChanges, setPendingChanges] = useState(null);
-  const { keepMealPhotos, name, shareLogWithCareTeam } = { ...profile, ...pendingChanges };
+  const { keepMealPhotos, shareLogWithCareTeam } = { ...profile, ...pendingChanges };
   const isOwner = isOwnProfile(profile);
   const isDisabled = !isOwner || pendingChanges !== null;
 
@@ -28,7 +29,7 @@ export function ProfileSwitches({ profile }) {
 
   function confirmPhotoDeletion() {
     return confirmAction({
-      title: t('account.privacy.deletePhotos.title', { name }),
+      title: t('account.privacy.deletePhotos.title', getProfileTextOptions(profile)),
       message: t('account.privacy.deletePhotos.message'),
       confirmLabel: t('account.privacy.deletePhotos.action'),
       tone: 'danger',
@@ -41,7 +42,7 @@ export function ProfileSwitches({ profile }) {
 
   return (
     <>
-      <ListSection title={t('account.privacy.settings', { name })}>
+      <ListSection title={t('account.privacy.settings', getProfileTextOptions(profile))}>
         <SwitchRow
           icon="medkit"
           title={t('account.privacy.shareLog')}

@@ -11,6 +11,7 @@ import { Header } from '../../components/Header';
 import { ErrorNotice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
+import { formatPhoneNumber } from '../../locales/phoneFormatters';
 import { selectUser } from '../../store/sessionSlice';
 import { signIn } from '../../store/sessionThunks';
 import { syncAccount } from '../../store/syncThunks';
@@ -31,7 +32,12 @@ export function SignInCodeScreen({ navigation, route }) {
 
   return (
     <Screen
-      header={<Header title={t('auth.code.title')} subtitle={t('auth.code.sentTo', { phone })} />}
+      header={
+        <Header
+          title={t('auth.code.title')}
+          subtitle={t('auth.code.sentTo', { phone: formatPhoneNumber(phone) })}
+        />
+      }
       footer={
         <Button
           label={t('auth.code.submit')}

@@ -8,6 +8,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { compareEntryTimes, findNewestEntry } from '../../domain/entries';
 import { getEntryDay } from '../../domain/time';
 import { formatDay } from '../../locales/formatters';
+import { getProfileTextOptions } from '../../locales/profileTextOptions';
 import { CountRow } from '../fileImport/CountRow';
 
 const MAX_LISTED_ENTRY_COUNT = 3;
@@ -68,7 +69,7 @@ function SkippedCounts({ skippedCounts }) {
 /** `onResume` is set if the transfer was interrupted. */
 export function ImportResult({ profile, addedEntries, skippedCounts, onResume }) {
   const { t } = useTranslation();
-  const textOptions = { count: addedEntries.length, name: profile.name };
+  const textOptions = { count: addedEntries.length, ...getProfileTextOptions(profile) };
   return (
     <>
       {onResume ? (

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { getProfileTextOptions } from '../../locales/profileTextOptions';
 
-export function ReassignmentQuestion({ profile: { name }, onConfirm }) {
+export function ReassignmentQuestion({ profile, onConfirm }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -12,12 +13,12 @@ export function ReassignmentQuestion({ profile: { name }, onConfirm }) {
       icon="people"
       tone="warning"
       title={t('devices.reassignment.title')}
-      message={t('devices.reassignment.message', { name })}
+      message={t('devices.reassignment.message', getProfileTextOptions(profile))}
     >
       <Button label={t('devices.reassignment.cancel')} onPress={() => navigation.goBack()} />
       <Button
         variant="tinted"
-        label={t('devices.reassignment.confirm', { name })}
+        label={t('devices.reassignment.confirm', getProfileTextOptions(profile))}
         onPress={onConfirm}
       />
     </EmptyState>

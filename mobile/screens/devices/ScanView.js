@@ -9,6 +9,7 @@ import { Notice } from '../../components/Notice';
 import { useTheme } from '../../components/ThemeProvider';
 import { SERVICES } from '../../domain/bluetooth/uuids';
 import { AppError } from '../../domain/errors';
+import { getProfileTextOptions } from '../../locales/profileTextOptions';
 import { useServices } from '../../store/dependencies';
 
 const SCAN_TIMEOUT_MS = 30_000;
@@ -72,7 +73,7 @@ export function ScanView({ profile, onSelect, onError }) {
       <Notice
         icon="person"
         tone="primary"
-        message={t('devices.scan.destination', { name: profile.name })}
+        message={t('devices.scan.destination', getProfileTextOptions(profile))}
       />
     </>
   );

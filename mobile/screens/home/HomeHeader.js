@@ -66,7 +66,7 @@ export function HomeHeader({ profile, now }) {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
+  header: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
   switcher: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
   name: { flexShrink: 1 },
   helpline: { borderRadius: RADIUS.full, paddingHorizontal: SPACING.lg },

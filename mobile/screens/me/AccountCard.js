@@ -8,6 +8,7 @@ import { IconBadge } from '../../components/IconBadge';
 import { Column, Row } from '../../components/Layout';
 import { RoleBadge } from '../../components/RoleBadge';
 import { Text } from '../../components/Text';
+import { formatPhoneNumber } from '../../locales/phoneFormatters';
 import { selectUser } from '../../store/sessionSlice';
 
 export function AccountCard() {
@@ -20,7 +21,7 @@ export function AccountCard() {
         <Avatar name={displayName} tone="exercise" size={56} />
         <Column fill align="flex-start">
           <Text variant="header">{displayName || t('me.account.addName')}</Text>
-          <Text color="textMuted">{phone}</Text>
+          <Text color="textMuted">{formatPhoneNumber(phone)}</Text>
           {verified && <RoleBadge staffKind={staffKind} />}
         </Column>
         <IconBadge icon="create-outline" tone="neutral" />

@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import { ListSection } from './ListSection';
 import { RouteRow } from './RouteRow';
 import { canEditLog, isOwnProfile } from '../../domain/profiles';
+import { getProfileTextOptions } from '../../locales/profileTextOptions';
 import { selectProfiles } from '../../store/sessionSlice';
 import { ProfileRow } from '../profiles/ProfileRow';
 
@@ -26,7 +27,7 @@ export function CareSection({ profile }) {
   const { t } = useTranslation();
   const hasOwnProfile = useSelector(selectProfiles).some(isOwnProfile);
   return (
-    <ListSection title={t('me.sections.care', { name: profile.name })}>
+    <ListSection title={t('me.sections.care', getProfileTextOptions(profile))}>
       <RouteRow
         name="CarePlan"
         textKey="carePlan"
@@ -47,7 +48,7 @@ export function DataSection({ profile }) {
   const params = { profileId: profile.id };
   const isEditor = canEditLog(profile);
   return (
-    <ListSection title={t('me.sections.data', { name: profile.name })}>
+    <ListSection title={t('me.sections.data', getProfileTextOptions(profile))}>
       {isEditor && (
         <RouteRow
           name="Devices"

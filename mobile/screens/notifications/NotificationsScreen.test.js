@@ -42,7 +42,7 @@ test('every kind that the server sends has a text', () => {
 
 test.each([
   [{ kind: 'consultationMessage', eventCount: 3 }, '3 new messages'],
-  [{ kind: 'kindOfNewerServer' }, 'Something is new'],
+  [{ kind: 'kindOfNewerServer' }, 'There’s something new'],
 ])('%j is titled %j', async (overrides, expectedTitle) => {
   await renderWithNotification(overrides);
 

@@ -71,5 +71,5 @@ test('does not ask an owner who has a display name for one', async () => {
   await renderProfileScreen('InviteCaregiver');
 
   await screen.findByRole('button', { name: 'Create code' });
-  expect(screen.queryByLabelText('Your name')).toBeNull();
+  expect(screen.queryByLabelText('Your display name')).toBeNull();
 });

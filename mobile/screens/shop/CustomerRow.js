@@ -4,11 +4,12 @@ import { Avatar } from '../../components/Avatar';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { useDialer } from '../../components/useDialer';
+import { formatPhoneNumber } from '../../locales/phoneFormatters';
 
 /** `customer` is null once its account is deleted. */
 export function getCustomerName(t, customer) {
   if (!customer) return t('shop.customer.deleted');
-  return customer.displayName || customer.phone;
+  return customer.displayName || formatPhoneNumber(customer.phone);
 }
 
 export function CustomerRow({ customer, children }) {
@@ -19,7 +20,7 @@ export function CustomerRow({ customer, children }) {
     <ListRow
       leading={<Avatar name={customer?.displayName ?? ''} size={38} />}
       title={name}
-      subtitle={customer?.displayName && customer.phone}
+      subtitle={customer?.displayName && formatPhoneNumber(customer.phone)}
       trailing={
         customer && (
           <IconButton

@@ -27,6 +27,7 @@ export function PlanFields({ control, intervalHint, children }) {
         control={control}
         name="notes"
         label={t('care.goals')}
+        placeholder={t('care.editor.goalsPlaceholder')}
         hint={t('care.editor.goalsHint')}
       />
     </Card>

@@ -61,7 +61,7 @@ test('the day log has no control that adds or edits an entry', async () => {
 test('a log that is not shared is explained', async () => {
   await renderPatient(buildPatient({ isLogShared: false }));
 
-  expect(await screen.findByText('The family has not shared the log')).toBeVisible();
+  expect(await screen.findByText('This log isn’t shared')).toBeVisible();
 });
 
 test('a refresh shows entries that were added since', async () => {

@@ -71,7 +71,7 @@ export function renderKetones(context, ketoneTests) {
   const { t } = context;
   const renderLevel = ({ ketonesMmol }) => {
     const level = classifyKetones(ketonesMmol);
-    const label = t(`reports.record.ketones.levels.${level}`);
+    const label = t(`entry.ketoneLevels.${level}`);
     return level === 'normal' ? label : markup`<b class="ketones">${label}</b>`;
   };
   const table = renderTable(ketoneTests, [

@@ -12,6 +12,7 @@ import { useDialogs } from '../../../components/dialogs/DialogProvider';
 import { SubmitFooter } from '../../../components/form/SubmitFooter';
 import { useSubmit } from '../../../components/form/useSubmit';
 import { useToast } from '../../../components/toast';
+import { formatPhoneNumber } from '../../../locales/phoneFormatters';
 import { getProfileTextOptions } from '../../../locales/profileTextOptions';
 
 export function CaregiverSheet({ profile, caregiver, onDismiss }) {
@@ -46,7 +47,7 @@ export function CaregiverSheet({ profile, caregiver, onDismiss }) {
   return (
     <BottomSheet
       title={caregiverName}
-      subtitle={caregiver.displayName && caregiver.phone}
+      subtitle={caregiver.displayName && formatPhoneNumber(caregiver.phone)}
       onDismiss={onDismiss}
       footer={
         <>

@@ -11,6 +11,7 @@ import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { findMemberName, isOwnProfile } from '../../../domain/profiles';
 import { joinDetails } from '../../../locales/formatters';
+import { formatPhoneNumber } from '../../../locales/phoneFormatters';
 import { selectUser } from '../../../store/sessionSlice';
 
 function MemberRow({ member, onPress }) {
@@ -22,7 +23,10 @@ function MemberRow({ member, onPress }) {
     <ListRow
       leading={<Avatar name={displayName} tone="exercise" size={38} />}
       title={isCurrentUser ? t('profiles.sharing.you') : getCaregiverName(t, member)}
-      subtitle={joinDetails([t(`profiles.roles.${member.role}`), displayName && member.phone])}
+      subtitle={joinDetails([
+        t(`profiles.roles.${member.role}`),
+        displayName && formatPhoneNumber(member.phone),
+      ])}
       onPress={onPress}
     />
   );

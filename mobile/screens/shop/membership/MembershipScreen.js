@@ -19,6 +19,7 @@ import { ScrollBody } from '../../../components/ScrollBody';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { ChartSkeleton } from '../../../components/Skeleton';
 import { useToast } from '../../../components/toast';
+import { formatPhoneNumber } from '../../../locales/phoneFormatters';
 import { BrowseShopButton } from '../BrowseShopButton';
 
 const BENEFITS = [
@@ -36,7 +37,9 @@ function MembershipDetails({ membership }) {
         <Notice
           tone="warning"
           icon="call"
-          message={t('shop.membership.waiting', { phone: membership.customer.phone })}
+          message={t('shop.membership.waiting', {
+            phone: formatPhoneNumber(membership.customer.phone),
+          })}
         />
       )}
       <SectionHeader title={t('shop.membership.benefitsTitle')} />

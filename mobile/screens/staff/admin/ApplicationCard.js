@@ -14,6 +14,7 @@ import { Row } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import { useToast } from '../../../components/toast';
 import { formatInstant } from '../../../locales/formatters';
+import { formatPhoneNumber } from '../../../locales/phoneFormatters';
 
 function EarlierDecisionNotice({ application: { decidedAt, reason, status } }) {
   const { t } = useTranslation();
@@ -59,7 +60,7 @@ export function ApplicationCard({ application }) {
       credentials={{
         workplace,
         licenceNumber,
-        phone: user.phone,
+        phone: formatPhoneNumber(user.phone),
         createdAt: formatInstant(t, createdAt),
       }}
     >

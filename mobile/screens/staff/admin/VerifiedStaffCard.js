@@ -7,6 +7,7 @@ import { useRevokeStaffVerificationMutation } from '../../../api/staffApi';
 import { Button } from '../../../components/Button';
 import { useToast } from '../../../components/toast';
 import { formatInstant } from '../../../locales/formatters';
+import { formatPhoneNumber } from '../../../locales/phoneFormatters';
 
 export function VerifiedStaffCard({ user }) {
   const { t } = useTranslation();
@@ -29,7 +30,7 @@ export function VerifiedStaffCard({ user }) {
         displayName: user.displayName !== name && user.displayName,
         workplace,
         licenceNumber,
-        phone: user.phone,
+        phone: formatPhoneNumber(user.phone),
         decidedAt: decidedAt && formatInstant(t, decidedAt, 'full'),
       }}
     >
