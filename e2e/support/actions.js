@@ -3,6 +3,7 @@ import path from 'node:path';
 import { createSession, readSignInCode } from './api';
 import { API_URL, SCREENSHOT_OPTIONS } from './environment';
 import { expect, t } from './fixtures';
+import { auditScreen } from './screenAudit';
 
 const ANIMATION_DURATION_MS = 400;
 
@@ -88,4 +89,5 @@ export async function saveScreenshot(page, name) {
   await page.waitForTimeout(ANIMATION_DURATION_MS);
   const directory = path.join(__dirname, '../../screenshots', SCREENSHOT_OPTIONS || 'light');
   await page.screenshot({ path: path.join(directory, `${name}.png`), animations: 'disabled' });
+  await auditScreen(page, name);
 }
