@@ -1,6 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { useSelector } from 'react-redux';
 import { object, string } from 'yup';
 
@@ -28,6 +29,8 @@ export function SignInScreen({ navigation }) {
   });
 
   const [sendCode, { isSubmitting, error }] = useSubmit(async (values) => {
+    // On Android, a keyboard that stays open sends the next screen no event and covers its footer.
+    Keyboard.dismiss();
     const { phone } = await requestSignInCode({ ...values, language: i18n.language }).unwrap();
     navigation.navigate('SignInCode', { phone });
   });

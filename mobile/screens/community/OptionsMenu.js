@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { BottomSheet } from '../../components/BottomSheet';
 import { IconButton } from '../../components/IconButton';
@@ -10,11 +10,6 @@ import { SPACING } from '../../constants/theme';
 /** A "more" button that opens a sheet. `options` are ListRow props; falsy ones are left out. */
 export function OptionsMenu({ title, options }) {
   const [isOpen, setIsOpen] = useState(false);
-
-  function openSheet() {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
 
   function selectOption(option) {
     setIsOpen(false);
@@ -27,7 +22,7 @@ export function OptionsMenu({ title, options }) {
         icon="ellipsis-horizontal"
         color="textMuted"
         label={title}
-        onPress={openSheet}
+        onPress={() => setIsOpen(true)}
         style={styles.button}
       />
       {isOpen && (

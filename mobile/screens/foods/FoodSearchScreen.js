@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { FoodBrowser } from './FoodBrowser';
 import { FoodSheet } from './FoodSheet';
@@ -33,17 +32,11 @@ export function FoodSearchScreen({ navigation, route }) {
   const selectedFood = selection && library?.getFood(selection.foodId);
 
   function openFood(food, itemIndex) {
-    Keyboard.dismiss();
     navigation.setParams({ selection: { foodId: food.id, itemIndex } });
   }
 
   function closeFood() {
     navigation.setParams({ selection: undefined });
-  }
-
-  function openMeal() {
-    Keyboard.dismiss();
-    setIsMealOpen(true);
   }
 
   function changeMeal(newMealItems) {
@@ -55,7 +48,7 @@ export function FoodSearchScreen({ navigation, route }) {
 
   function addSavedItems(items) {
     setMealItems([...mealItems, ...items]);
-    openMeal();
+    setIsMealOpen(true);
   }
 
   function confirmMeal() {
@@ -86,7 +79,13 @@ export function FoodSearchScreen({ navigation, route }) {
         </Header>
       }
       footer={
-        hasMeal && <MealFooter mealItems={mealItems} onReview={openMeal} onConfirm={confirmMeal} />
+        hasMeal && (
+          <MealFooter
+            mealItems={mealItems}
+            onReview={() => setIsMealOpen(true)}
+            onConfirm={confirmMeal}
+          />
+        )
       }
     >
       <LibraryState query={libraryQuery}>

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Image } from 'expo-image';
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FocusedStatusBar } from '../../components/FocusedStatusBar';
@@ -10,23 +9,12 @@ import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { useTheme } from '../../components/ThemeProvider';
+import { useKeyboardHeight } from '../../components/useKeyboardHeight';
 import { RADIUS, SPACING } from '../../constants/theme';
 
 const PHOTO_HEIGHT_RATIO = 0.25;
 // This screen and the camera below it.
 const FLOW_SCREEN_COUNT = 2;
-
-function useIsKeyboardVisible() {
-  const [isVisible, setIsVisible] = useState(false);
-  useEffect(() => {
-    const subscriptions = [
-      Keyboard.addListener('keyboardDidShow', () => setIsVisible(true)),
-      Keyboard.addListener('keyboardDidHide', () => setIsVisible(false)),
-    ];
-    return () => subscriptions.forEach((subscription) => subscription.remove());
-  }, []);
-  return isVisible;
-}
 
 /** The photo, and the top of the sheet over it with `children`. The keyboard shrinks the photo. */
 export function PhotoHeader({ photo, profile, children }) {
@@ -35,7 +23,7 @@ export function PhotoHeader({ photo, profile, children }) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const photoHeight = useWindowDimensions().height * PHOTO_HEIGHT_RATIO - insets.top;
-  const minHeight = useIsKeyboardVisible() ? 0 : photoHeight;
+  const minHeight = useKeyboardHeight() > 0 ? 0 : photoHeight;
   return (
     <View>
       <FocusedStatusBar style="light" />

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { PortionSheet } from './PortionSheet';
 import { RemovedItemRow, ReviewItemRow } from './ReviewItemRow';
@@ -16,19 +16,14 @@ export function ReviewItemList({ items, onItemChange }) {
   const [sheet, setSheet] = useState(null);
   const sheetItem = items[sheet?.index];
 
-  function showSheet(newSheet) {
-    Keyboard.dismiss();
-    setSheet(newSheet);
-  }
-
   function completeSheet(item) {
     onItemChange(sheet.index, item);
-    showSheet(null);
+    setSheet(null);
   }
 
   function handleFoodPick(food) {
     if (sheetItem) completeSheet(swapItemFood(sheetItem, food));
-    else showSheet({ ...sheet, food });
+    else setSheet({ ...sheet, food });
   }
 
   function handleAmountSubmit(amount) {
@@ -45,8 +40,8 @@ export function ReviewItemList({ items, onItemChange }) {
         key={index}
         item={item}
         onChange={handleChange}
-        onPortionPress={() => showSheet({ index, food: item.food })}
-        onOtherFoodPress={() => showSheet({ index })}
+        onPortionPress={() => setSheet({ index, food: item.food })}
+        onOtherFoodPress={() => setSheet({ index })}
       />
     );
   }
@@ -59,19 +54,19 @@ export function ReviewItemList({ items, onItemChange }) {
           variant="plain"
           icon="add-circle"
           label={t('photo.review.addFood')}
-          onPress={() => showSheet({ index: items.length })}
+          onPress={() => setSheet({ index: items.length })}
           style={styles.addButton}
         />
       </ListCard>
       {sheet && !sheet.food && (
-        <FoodPickerSheet onPick={handleFoodPick} onDismiss={() => showSheet(null)} />
+        <FoodPickerSheet onPick={handleFoodPick} onDismiss={() => setSheet(null)} />
       )}
       {sheet?.food && (
         <PortionSheet
           food={sheet.food}
           initialAmount={sheetItem?.amount}
           onSubmit={handleAmountSubmit}
-          onDismiss={() => showSheet(null)}
+          onDismiss={() => setSheet(null)}
         />
       )}
     </>
