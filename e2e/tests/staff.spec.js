@@ -24,15 +24,28 @@ async function submitReason(page, action, reason) {
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 
-test('an applicant whom an admin verifies gets the Staff tab', async ({ page, openDevice }) => {
-  await signIn(page, (await createPatientAccount()).user.phone);
-  await openMeRow(page, 'staffApplication');
+async function submitApplicationForm(page, fullName) {
   await getButton(page, t('staff.application.statuses.none.action')).click();
   await getRadio(page, t('common.staffKinds.nurse')).click();
-  await getTextbox(page, t('staff.fields.fullName')).fill('Ada Lin');
+  await getTextbox(page, t('staff.fields.fullName')).fill(fullName);
   await getTextbox(page, t('staff.fields.workplace')).fill('Sample Hospital');
   await getTextbox(page, t('staff.fields.licenceNumber')).fill('N-1');
   await getButton(page, t('staff.form.submit')).click();
+}
+
+test('a new user applies as staff without creating a profile', async ({ page }) => {
+  await signIn(page, createPhoneNumber());
+  await getRow(page, t('me.staffApplication')).click();
+
+  await submitApplicationForm(page, 'Bo Wen');
+
+  await expect(getText(page, t('staff.application.statuses.pending.title'))).toBeVisible();
+});
+
+test('an applicant whom an admin verifies gets the Staff tab', async ({ page, openDevice }) => {
+  await signIn(page, (await createPatientAccount()).user.phone);
+  await openMeRow(page, 'staffApplication');
+  await submitApplicationForm(page, 'Ada Lin');
   await expect(getText(page, t('staff.application.statuses.pending.title'))).toBeVisible();
 
   const adminPage = await openDevice();

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { Icon } from '../../components/Icon';
-import { Row } from '../../components/Layout';
-import { ListRow } from '../../components/ListRow';
-import { Quantity } from '../../components/Quantity';
+import { Icon } from './Icon';
+import { Row } from './Layout';
+import { ListRow } from './ListRow';
+import { Quantity } from './Quantity';
 
 export function CountRow({ count, ...rowProps }) {
   const { i18n } = useTranslation();

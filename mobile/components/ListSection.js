@@ -1,5 +1,5 @@
-import { ListCard } from '../../components/ListCard';
-import { SectionHeader } from '../../components/SectionHeader';
+import { ListCard } from './ListCard';
+import { SectionHeader } from './SectionHeader';
 
 /** A heading above a card of ListRow children. */
 export function ListSection({ title, children }) {

@@ -7,13 +7,13 @@ import { DisclaimerCard } from '../../components/DisclaimerCard';
 import { Header } from '../../components/Header';
 import { Column, Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
+import { ListSection } from '../../components/ListSection';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
 import { useDialer } from '../../components/useDialer';
 import { selectAppConfig } from '../../store/sessionSlice';
-import { ListSection } from '../me/ListSection';
 import { RouteRow } from '../me/RouteRow';
 
 function AboutHeader() {

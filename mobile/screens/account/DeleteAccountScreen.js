@@ -10,6 +10,7 @@ import { SubmitFooter } from '../../components/form/SubmitFooter';
 import { useSubmit } from '../../components/form/useSubmit';
 import { Header } from '../../components/Header';
 import { ListRow } from '../../components/ListRow';
+import { ListSection } from '../../components/ListSection';
 import { Notice } from '../../components/Notice';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
@@ -19,7 +20,6 @@ import { isOwnProfile } from '../../domain/profiles';
 import { getProfileTextOptions } from '../../locales/profileTextOptions';
 import { selectProfiles } from '../../store/sessionSlice';
 import { deleteAccount } from '../../store/sessionThunks';
-import { ListSection } from '../me/ListSection';
 import { getCaregiverName } from '../profiles/sharing/caregiverName';
 
 const CONSEQUENCES = [

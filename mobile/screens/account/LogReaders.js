@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { useGetSharingQuery } from '../../api/profilesApi';
 import { Avatar } from '../../components/Avatar';
 import { ListRow } from '../../components/ListRow';
+import { ListSection } from '../../components/ListSection';
 import { Notice } from '../../components/Notice';
 import { QueryState } from '../../components/QueryState';
 import { SectionHeader } from '../../components/SectionHeader';
 import { ListSkeleton } from '../../components/Skeleton';
 import { joinDetails } from '../../locales/formatters';
 import { getProfileTextOptions } from '../../locales/profileTextOptions';
-import { ListSection } from '../me/ListSection';
 import { InvitationList } from '../profiles/sharing/InvitationList';
 import { MemberList } from '../profiles/sharing/MemberList';
 

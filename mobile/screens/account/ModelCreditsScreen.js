@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { MODEL_CREDITS } from './modelCredits';
 import { Header } from '../../components/Header';
 import { ListRow } from '../../components/ListRow';
+import { ListSection } from '../../components/ListSection';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { joinDetails } from '../../locales/formatters';
-import { ListSection } from '../me/ListSection';
 
 export function ModelCreditsScreen() {
   const { t } = useTranslation();

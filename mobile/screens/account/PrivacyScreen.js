@@ -7,6 +7,7 @@ import { ProfileSwitches } from './ProfileSwitches';
 import { StatementList } from './StatementList';
 import { ChipGroup } from '../../components/ChipGroup';
 import { Header } from '../../components/Header';
+import { ListSection } from '../../components/ListSection';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { SwitchRow } from '../../components/SwitchRow';
@@ -14,7 +15,6 @@ import { useToast } from '../../components/toast';
 import { selectPreferences, updatePreferences } from '../../store/preferencesSlice';
 import { useProfile } from '../../store/profileHooks';
 import { selectActiveProfile, selectProfiles } from '../../store/sessionSlice';
-import { ListSection } from '../me/ListSection';
 
 const COLLECTED_DATA = [
   { name: 'health', icon: 'water', tone: 'primary' },

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import { useDialogs } from '../../components/dialogs/DialogProvider';
+import { ListSection } from '../../components/ListSection';
 import { Notice } from '../../components/Notice';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useToast } from '../../components/toast';
 import { isOwnProfile } from '../../domain/profiles';
 import { getProfileTextOptions } from '../../locales/profileTextOptions';
 import { updateProfile } from '../../store/profileThunks';
-import { ListSection } from '../me/ListSection';
 
 export function ProfileSwitches({ profile }) {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../components/ListRow';
-import { ListSection } from '../me/ListSection';
+import { ListSection } from '../../components/ListSection';
 
 /** Lists `statements` of `{ name, icon, tone }`, whose texts are at `account.statements.<name>`. */
 export function StatementList({ title, statements }) {

@@ -8,10 +8,10 @@ import { BottomSheet } from '../../components/BottomSheet';
 import { ConfirmedActionButton } from '../../components/ConfirmedActionButton';
 import { SubmitFooter } from '../../components/form/SubmitFooter';
 import { TextField } from '../../components/form/TextField';
+import { createNameSchema } from '../../components/form/textSchema';
 import { useSubmit } from '../../components/form/useSubmit';
 import { useToast } from '../../components/toast';
 import { joinDetails } from '../../locales/formatters';
-import { createNameSchema } from '../profiles/nameSchema';
 
 function RenameForm({ device: { profileId, id, name }, onSaved }) {
   const { t } = useTranslation();

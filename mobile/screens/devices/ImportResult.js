@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
+import { CountRow } from '../../components/CountRow';
 import { EmptyState } from '../../components/EmptyState';
 import { ListCard } from '../../components/ListCard';
 import { EntryRow } from '../../components/log/EntryRow';
@@ -9,7 +10,6 @@ import { compareEntryTimes, findNewestEntry } from '../../domain/entries';
 import { getEntryDay } from '../../domain/time';
 import { formatDay } from '../../locales/formatters';
 import { getProfileTextOptions } from '../../locales/profileTextOptions';
-import { CountRow } from '../fileImport/CountRow';
 
 const MAX_LISTED_ENTRY_COUNT = 3;
 const SKIP_REASON_APPEARANCE = {

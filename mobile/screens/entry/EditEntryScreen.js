@@ -63,7 +63,9 @@ export function EditEntryScreen({ navigation, route }) {
       types={types}
       profile={profile}
       title={t('entry.editTitle')}
-      headerActions={<HeaderButton icon="trash" label={t('common.delete')} onPress={deleteEntry} />}
+      headerActions={
+        <HeaderButton icon="trash-outline" label={t('common.delete')} onPress={deleteEntry} />
+      }
       onSave={saveChanges}
     >
       <ErrorNotice error={deleteState.error} />

@@ -55,7 +55,13 @@ export function EntryFormScreen({ form, types, profile, title, headerActions, on
         {children}
         {!types.includes('note') && (
           <Card>
-            <TextField control={control} name="note" label={t('entry.optionalNote')} multiline />
+            <TextField
+              control={control}
+              name="note"
+              label={t('entry.optionalNote')}
+              placeholder={t('entry.notePlaceholder')}
+              multiline
+            />
           </Card>
         )}
       </ScrollBody>

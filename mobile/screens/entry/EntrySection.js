@@ -31,6 +31,7 @@ export function EntrySection({ control, type, profile, editedEntry, onRemove }) 
           control={control}
           name="note"
           label={t('entry.note')}
+          placeholder={t('entry.notePlaceholder')}
           multiline
           autoFocus={!editedEntry}
         />

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SheetList } from './SheetList';
-import { BottomSheet } from '../../components/BottomSheet';
+import { ListSheet } from './ListSheet';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { SwitchRow } from '../../components/SwitchRow';
@@ -61,16 +60,12 @@ export function PlanChoices({ plan: { removedEntries, duplicates }, unit, choice
         </ListCard>
       )}
       {isSheetOpen && (
-        <BottomSheet
-          isFullHeight
+        <ListSheet
           title={t('fileImport.duplicates.review')}
           onDismiss={() => setIsSheetOpen(false)}
-        >
-          <SheetList
-            items={duplicates}
-            renderRow={(duplicate) => <DuplicateRow duplicate={duplicate} unit={unit} />}
-          />
-        </BottomSheet>
+          items={duplicates}
+          renderRow={(duplicate) => <DuplicateRow duplicate={duplicate} unit={unit} />}
+        />
       )}
     </>
   );

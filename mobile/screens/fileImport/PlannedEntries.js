@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { CountRow } from './CountRow';
+import { CountRow } from '../../components/CountRow';
 import { ListCard } from '../../components/ListCard';
 import { Notice } from '../../components/Notice';
 import { SectionHeader } from '../../components/SectionHeader';

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CountRow } from './CountRow';
-import { SheetList } from './SheetList';
-import { BottomSheet } from '../../components/BottomSheet';
+import { ListSheet } from './ListSheet';
+import { CountRow } from '../../components/CountRow';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -40,19 +39,15 @@ export function SkippedRows({ groups, storedCount }) {
         ))}
       </ListCard>
       {openGroup && (
-        <BottomSheet
-          isFullHeight
+        <ListSheet
           title={t('fileImport.skipped.title')}
           subtitle={t(`fileImport.skipped.reasons.${openGroup.reason}`)}
           onDismiss={() => setOpenGroup(null)}
-        >
-          <SheetList
-            items={openGroup.rows}
-            renderRow={({ rowNumber, text }) => (
-              <ListRow title={t('fileImport.skipped.row', { rowNumber })} subtitle={text} />
-            )}
-          />
-        </BottomSheet>
+          items={openGroup.rows}
+          renderRow={({ rowNumber, text }) => (
+            <ListRow title={t('fileImport.skipped.row', { rowNumber })} subtitle={text} />
+          )}
+        />
       )}
     </>
   );

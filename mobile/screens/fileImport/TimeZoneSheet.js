@@ -35,7 +35,7 @@ function TimeZoneSearch({ timeZone: selectedZone, onPick }) {
       role="radio"
       aria-checked={id === selectedZone}
       title={city ?? formatUtcOffset(id)}
-      subtitle={city && joinDetails([formatUtcOffset(id), id])}
+      subtitle={city && formatUtcOffset(id)}
       trailing={id === selectedZone && <Icon name="checkmark" color="primary" />}
       onPress={() => onPick(id)}
     />

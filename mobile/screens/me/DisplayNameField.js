@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
 import { TextField } from '../../components/form/TextField';
-import { createNameSchema } from '../profiles/nameSchema';
+import { createNameSchema } from '../../components/form/textSchema';
 
 export function createDisplayNameSchema(t) {
   return object({ displayName: createNameSchema(t) });

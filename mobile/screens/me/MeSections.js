@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { ListSection } from './ListSection';
 import { RouteRow } from './RouteRow';
+import { ListSection } from '../../components/ListSection';
 import { canEditLog, isOwnProfile } from '../../domain/profiles';
 import { getProfileTextOptions } from '../../locales/profileTextOptions';
 import { selectProfiles } from '../../store/sessionSlice';

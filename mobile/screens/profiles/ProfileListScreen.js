@@ -5,12 +5,12 @@ import { ProfileRow } from './ProfileRow';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
+import { ListSection } from '../../components/ListSection';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { isOwnProfile } from '../../domain/profiles';
 import { selectProfiles } from '../../store/sessionSlice';
 import { refreshSession } from '../../store/sessionThunks';
-import { ListSection } from '../me/ListSection';
 
 function ProfileGroup({ title, profiles }) {
   if (profiles.length === 0) return null;

@@ -14,11 +14,13 @@ import { Header, HeaderButton } from '../../components/Header';
 import { IconBadge } from '../../components/IconBadge';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
+import { ListSection } from '../../components/ListSection';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { useSignOut } from '../../components/useSignOut';
 import { useServices } from '../../store/dependencies';
 import { createProfile } from '../../store/profileThunks';
+import { RouteRow } from '../me/RouteRow';
 
 export function ProfileSetupScreen({ navigation, route }) {
   const isFirstProfile = route.name === 'ProfileSetup';
@@ -73,8 +75,18 @@ export function ProfileSetupScreen({ navigation, route }) {
             onPress={() => navigation.navigate(isFirstProfile ? 'JoinFirstProfile' : 'JoinProfile')}
           />
         </ListCard>
+        {isFirstProfile && (
+          <ListCard>
+            <RouteRow name="StaffApplication" textKey="staffApplication" icon="shield-checkmark" />
+          </ListCard>
+        )}
         <PersonalDetailsCard control={form.control} />
         <GlucoseSettingsCard form={form} />
+        {isFirstProfile && (
+          <ListSection title={t('me.sections.account')}>
+            <RouteRow name="DeleteAccount" textKey="deleteAccount" icon="trash" tone="danger" />
+          </ListSection>
+        )}
       </ScrollBody>
     </Screen>
   );

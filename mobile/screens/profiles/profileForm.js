@@ -1,7 +1,7 @@
 import { boolean, object, string } from 'yup';
 
-import { createNameSchema } from './nameSchema';
 import { createDecimalSchema } from '../../components/form/decimalSchema';
+import { createNameSchema } from '../../components/form/textSchema';
 import { convertToMmol, formatGlucose } from '../../domain/glucose/units';
 import {
   INSULIN_CONFIRMATION_LIMITS,

@@ -23,7 +23,7 @@ export function IdentityRow() {
         <MemberSummary member={member} tag={tag} caption={t('community.identity.caption')} />
       </Column>
       <IconButton
-        icon="pencil"
+        icon="create-outline"
         color="primary"
         background="primaryTint"
         label={t('community.identity.edit')}

@@ -11,9 +11,12 @@ import { Row } from '../../../components/Layout';
 import { useToast } from '../../../components/toast';
 import { useDialer } from '../../../components/useDialer';
 import { useNow } from '../../../components/useNow';
+import { RADIUS, SPACING } from '../../../constants/theme';
 import { computeAgeYears } from '../../../domain/profiles';
 import { getLocalDay } from '../../../domain/time';
 import { formatDay, joinDetails } from '../../../locales/formatters';
+import { getProfileTextOptions } from '../../../locales/profileTextOptions';
+import { useProfile } from '../../../store/profileHooks';
 import { selectAppConfig } from '../../../store/sessionSlice';
 
 function CloseConsultationButton({ consultation }) {
@@ -40,6 +43,7 @@ function CloseConsultationButton({ consultation }) {
       aria-label={t('consultations.close.action')}
       isLoading={isLoading}
       onPress={handlePress}
+      style={styles.closeButton}
     />
   );
 }
@@ -48,13 +52,14 @@ export function OwnerChatHeader({ consultation }) {
   const { t } = useTranslation();
   const dialNumber = useDialer();
   const { helplinePhone } = useSelector(selectAppConfig);
+  const profile = useProfile(consultation.patient.id);
   const { displayName, staffKind } = consultation.staffUser ?? {};
   return (
     <Header
       title={displayName || t('consultations.chat.careTeam')}
       subtitle={joinDetails([
         staffKind && t(`common.staffKinds.${staffKind}`),
-        t('consultations.chat.about', { name: consultation.patient.name }),
+        profile && t('consultations.chat.about', getProfileTextOptions(profile)),
       ])}
       actions={
         <>
@@ -81,7 +86,7 @@ export function StaffChatHeader({ consultation }) {
       title={patient.name}
       subtitle={joinDetails([
         t('profiles.age', { count: computeAgeYears(patient.birthDate, today) }),
-        t('consultations.chat.diagnosed', { date: formatDay(t, patient.diagnosisDate, 'full') }),
+        t('care.patient.diagnosed', { date: formatDay(t, patient.diagnosisDate, 'full') }),
       ])}
       actions={<CloseConsultationButton consultation={consultation} />}
     >
@@ -110,5 +115,6 @@ export function StaffChatHeader({ consultation }) {
 }
 
 const styles = StyleSheet.create({
+  closeButton: { paddingHorizontal: SPACING.lg, borderRadius: RADIUS.full },
   link: { flexGrow: 1 },
 });

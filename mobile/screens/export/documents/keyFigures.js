@@ -1,11 +1,10 @@
 import { renderSection } from './layout';
 import { BAND_FILLS } from '../../../constants/colors';
-import { BAND_LIMITS_MGDL } from '../../../domain/glucose/classification';
 import { HBA1C_REQUIRED_DAY_COUNT } from '../../../domain/glucose/hba1c';
 import { HIGH_VARIABILITY_PERCENT } from '../../../domain/glucose/statistics';
-import { convertMgdlToMmol, formatGlucose } from '../../../domain/glucose/units';
 import { floorPercent } from '../../../domain/numbers';
 import { markup } from '../../../domain/reports/markup';
+import { formatBandLimits } from '../../../locales/bandFormatters';
 import {
   formatBandPercent,
   formatDayRange,
@@ -18,19 +17,6 @@ function renderFigure({ label, detail, value }) {
   return markup`<div class="figure row">
     <div>${label} <small>${detail}</small></div> <div class="value">${value}</div>
   </div>`;
-}
-
-/** Returns the limits of each band in `unit`, highest band first. */
-function formatBandLimits(unit) {
-  const { veryLow, low, high, veryHigh } = BAND_LIMITS_MGDL;
-  const formatLimit = (limitMgdl) => formatGlucose(convertMgdlToMmol(limitMgdl), unit);
-  return {
-    veryHigh: `>${formatLimit(veryHigh)}`,
-    high: `${formatLimit(high + 1)}–${formatLimit(veryHigh)}`,
-    inRange: `${formatLimit(low)}–${formatLimit(high)}`,
-    low: `${formatLimit(veryLow)}–${formatLimit(low - 1)}`,
-    veryLow: `<${formatLimit(veryLow)}`,
-  };
 }
 
 export function renderBands({ t, profile: { unit } }, bandPercents) {

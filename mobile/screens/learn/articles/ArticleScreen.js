@@ -50,7 +50,7 @@ export function ArticleScreen({ navigation, route }) {
   // An edit must start from the server's version, not from an older saved copy.
   const editButton = isAuthor && (
     <HeaderButton
-      icon="pencil"
+      icon="create-outline"
       label={t('common.edit')}
       disabled={query.isFetching || query.isError}
       onPress={() => navigation.navigate('EditArticle', { article })}

@@ -63,7 +63,7 @@ function StaffActions({ lecture, status }) {
       {isHost && (
         <Button
           variant="tinted"
-          icon={needsReplay ? 'add-circle' : 'pencil'}
+          icon={needsReplay ? 'add-circle' : 'create-outline'}
           label={needsReplay ? t('learn.lectureEditor.addReplay') : t('learn.lectureEditor.edit')}
           onPress={() => navigation.navigate('LectureEditor', { lecture })}
         />

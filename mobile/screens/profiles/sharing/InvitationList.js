@@ -4,9 +4,9 @@ import { useWithdrawInvitationMutation } from '../../../api/profilesApi';
 import { useDialogs } from '../../../components/dialogs/DialogProvider';
 import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
+import { ListSection } from '../../../components/ListSection';
 import { useToast } from '../../../components/toast';
 import { formatInstant } from '../../../locales/formatters';
-import { ListSection } from '../../me/ListSection';
 
 function InvitationRow({ profileId, invitation }) {
   const { t } = useTranslation();

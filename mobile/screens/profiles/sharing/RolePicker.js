@@ -1,36 +1,23 @@
 import { useTranslation } from 'react-i18next';
 
-import { Icon } from '../../../components/Icon';
-import { Column } from '../../../components/Layout';
-import { ListCard } from '../../../components/ListCard';
-import { ListRow } from '../../../components/ListRow';
+import { RadioList } from '../../../components/RadioList';
 
 const ICONS_BY_ROLE = { editor: 'create', viewer: 'eye' };
 
 export function RolePicker({ value, onChange }) {
   const { t } = useTranslation();
+  const options = Object.entries(ICONS_BY_ROLE).map(([role, icon]) => ({
+    value: role,
+    icon,
+    title: t(`profiles.roles.${role}`),
+    subtitle: t(`profiles.roleHints.${role}`),
+  }));
   return (
-    <Column role="radiogroup" aria-label={t('profiles.sharing.roleLabel')}>
-      <ListCard>
-        {Object.entries(ICONS_BY_ROLE).map(([role, icon]) => (
-          <ListRow
-            key={role}
-            role="radio"
-            aria-checked={role === value}
-            icon={icon}
-            title={t(`profiles.roles.${role}`)}
-            subtitle={t(`profiles.roleHints.${role}`)}
-            trailing={
-              <Icon
-                name={role === value ? 'checkmark-circle' : 'ellipse-outline'}
-                size={24}
-                color="primary"
-              />
-            }
-            onPress={() => onChange(role)}
-          />
-        ))}
-      </ListCard>
-    </Column>
+    <RadioList
+      label={t('profiles.sharing.roleLabel')}
+      options={options}
+      value={value}
+      onChange={onChange}
+    />
   );
 }

@@ -8,11 +8,11 @@ import { Card } from '../../../components/Card';
 import { IconBadge } from '../../../components/IconBadge';
 import { Column, Row } from '../../../components/Layout';
 import { ListRow } from '../../../components/ListRow';
+import { ListSection } from '../../../components/ListSection';
 import { QueryState } from '../../../components/QueryState';
 import { ScrollBody } from '../../../components/ScrollBody';
 import { ChartSkeleton } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
-import { ListSection } from '../../me/ListSection';
 
 const QUEUES = [
   {
