@@ -34,10 +34,6 @@ export function getAlertKind(entry) {
   return undefined;
 }
 
-export function isLowReading(entry) {
-  return ['low', 'veryLow'].includes(getAlertKind(entry));
-}
-
 /** Returns which of the `entries` saved together open an alert, most urgent first. */
 export function listAlertEntries(entries, now) {
   const recentEntries = entries.filter(

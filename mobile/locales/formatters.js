@@ -36,6 +36,7 @@ export function formatDayRange(t, { firstDay, lastDay }) {
 }
 
 export function formatTimeInRange(inRangePercent) {
+  if (inRangePercent > 0 && inRangePercent < 1) return '<1%';
   return inRangePercent === null ? MISSING_VALUE : `${floorPercent(inRangePercent)}%`;
 }
 

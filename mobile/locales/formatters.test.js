@@ -38,3 +38,7 @@ test('69.99% in range is never displayed as 70%', () => {
 test('one low among thousands of readings is never displayed as 0%', () => {
   expect([formatTimeOutOfRange(0.03), formatBandPercent(0.03)]).toEqual(['<1%', '<0.1%']);
 });
+
+test('does not show one in-range reading of 288 as 0%', () => {
+  expect(formatTimeInRange(100 / 288)).toBe('<1%');
+});

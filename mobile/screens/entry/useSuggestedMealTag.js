@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { convertToNewEntry, resolveEntryTime } from './entryConversion';
 import { hasInput, hasValidValue } from './entryForm';
 import { useNow } from '../../components/useNow';
-import { isLowReading } from '../../domain/alerts';
+import { isLowReading } from '../../domain/glucose/classification';
 import { suggestMealTag } from '../../domain/mealTags';
 import { addDays, getEntryDay } from '../../domain/time';
 import { useLogEntries } from '../../store/logHooks';

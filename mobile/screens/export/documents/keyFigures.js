@@ -2,7 +2,7 @@ import { renderSection } from './layout';
 import { BAND_FILLS } from '../../../constants/colors';
 import { HBA1C_REQUIRED_DAY_COUNT } from '../../../domain/glucose/hba1c';
 import { HIGH_VARIABILITY_PERCENT } from '../../../domain/glucose/statistics';
-import { floorPercent } from '../../../domain/numbers';
+import { floorPercent, roundOutOfRangePercents } from '../../../domain/numbers';
 import { markup } from '../../../domain/reports/markup';
 import { formatBandLimits } from '../../../locales/bandFormatters';
 import {
@@ -59,6 +59,7 @@ function describeHba1c(t, hba1c) {
 
 export function renderStatistics({ t, profile: { unit } }, { statistics, hba1c }, coverage) {
   const { sensorCount, sensorHourPercent } = coverage;
+  const { belowRangePercent, aboveRangePercent } = roundOutOfRangePercents(statistics);
   const meterCount = statistics.readingCount - sensorCount;
   const figures = [
     {
@@ -76,8 +77,8 @@ export function renderStatistics({ t, profile: { unit } }, { statistics, hba1c }
     {
       label: t('reports.figures.inTarget'),
       detail: t('reports.figures.outOfTarget', {
-        below: formatTimeOutOfRange(statistics.belowRangePercent),
-        above: formatTimeOutOfRange(statistics.aboveRangePercent),
+        below: formatTimeOutOfRange(belowRangePercent),
+        above: formatTimeOutOfRange(aboveRangePercent),
       }),
       value: formatTimeInRange(statistics.inRangePercent),
     },

@@ -1,5 +1,5 @@
 import { renderEmptyMessage, renderSection, renderTable } from './layout';
-import { roundToDecimals } from '../../../domain/numbers';
+import { roundOutOfRangePercents, roundToDecimals } from '../../../domain/numbers';
 import { markup } from '../../../domain/reports/markup';
 import { formatGlucoseQuantity, formatInsulinQuantity } from '../../../locales/entryFormatters';
 import {
@@ -33,7 +33,10 @@ export function renderMonthlyGlucose({ t, profile: { unit } }, record) {
     [t('reports.columns.below'), 'belowRangePercent', formatTimeOutOfRange],
     [t('common.bands.inRange'), 'inRangePercent', formatTimeInRange],
     [t('reports.columns.above'), 'aboveRangePercent', formatTimeOutOfRange],
-  ].map(([title, field, formatValue]) => [title, (row) => formatValue(row.statistics[field])]);
+  ].map(([title, field, formatValue]) => [
+    title,
+    (row) => formatValue(roundOutOfRangePercents(row.statistics)[field]),
+  ]);
   const table = renderMonthlyTable(t, record, {
     hasData: (row) => row.readingDayCount > 0,
     emptyMessage: t('analysis.empty.title'),
