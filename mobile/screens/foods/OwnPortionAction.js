@@ -46,7 +46,9 @@ export function OwnPortionAction({ food, amount, onChange }) {
   const weight = isValid ? formatGrams(t, grams) : t('foods.grams', { grams: '–' });
   return (
     <SaveAsForm
-      actionLabel={t('foods.ownPortion.save', { weight })}
+      actionLabel={
+        isValid ? t('foods.ownPortion.save', { weight }) : t('foods.ownPortion.saveWithoutAmount')
+      }
       label={t('foods.ownPortion.name', { weight })}
       placeholder={t('foods.ownPortion.placeholder')}
       existingNames={portions.map((portion) => portion.name)}

@@ -5,9 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Avatar } from '../../components/Avatar';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
-import { Icon } from '../../components/Icon';
-import { ListCard } from '../../components/ListCard';
-import { ListRow } from '../../components/ListRow';
+import { RadioList } from '../../components/RadioList';
 import { useToast } from '../../components/toast';
 import { activateProfile } from '../../store/profileThunks';
 import { selectProfiles } from '../../store/sessionSlice';
@@ -18,6 +16,11 @@ export function ProfileSwitcherSheet({ activeProfileId, onDismiss }) {
   const navigation = useNavigation();
   const { showError } = useToast();
   const profiles = useSelector(selectProfiles);
+  const options = profiles.map(({ id, name }) => ({
+    value: id,
+    title: name,
+    leading: <Avatar name={name} isFilled={id === activeProfileId} />,
+  }));
 
   function switchProfile(profileId) {
     dispatch(activateProfile(profileId)).catch(showError);
@@ -37,28 +40,12 @@ export function ProfileSwitcherSheet({ activeProfileId, onDismiss }) {
         <Button variant="tinted" icon="add" label={t('home.addProfile')} onPress={addProfile} />
       }
     >
-      <ListCard>
-        {profiles.map(({ id, name }) => {
-          const isActive = id === activeProfileId;
-          return (
-            <ListRow
-              key={id}
-              role="radio"
-              aria-checked={isActive}
-              leading={<Avatar name={name} isFilled={isActive} />}
-              title={name}
-              trailing={
-                <Icon
-                  name={isActive ? 'checkmark-circle' : 'ellipse-outline'}
-                  size={24}
-                  color="primary"
-                />
-              }
-              onPress={() => switchProfile(id)}
-            />
-          );
-        })}
-      </ListCard>
+      <RadioList
+        label={t('home.profiles')}
+        options={options}
+        value={activeProfileId}
+        onChange={switchProfile}
+      />
     </BottomSheet>
   );
 }

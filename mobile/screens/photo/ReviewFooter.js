@@ -8,13 +8,16 @@ import { Text } from '../../components/Text';
 
 export function ReviewFooter({ summary: { carbsG, limitError, canConfirm }, onRetake, onConfirm }) {
   const { t } = useTranslation();
+  const confirmLabel = Number.isFinite(carbsG)
+    ? t('photo.review.confirm', { carbsG })
+    : t('photo.review.confirmWithoutAmount');
   return (
     <>
       <ErrorNotice error={limitError} />
       <Row align="stretch">
         <Button variant="tinted" label={t('photo.review.retake')} onPress={onRetake} />
         <Button
-          label={t('photo.review.confirm', { carbsG: carbsG ?? '–' })}
+          label={confirmLabel}
           disabled={!canConfirm}
           onPress={onConfirm}
           style={styles.confirmButton}
