@@ -12,7 +12,6 @@ import { useSubmit } from '../../components/form/useSubmit';
 import { ErrorNotice, Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
-import { Text } from '../../components/Text';
 import { findMealLimitError } from '../../domain/foods/meals';
 import { saveCustomFood } from '../../store/foods/customFoodThunks';
 import { ReviewFooter } from '../photo/ReviewFooter';
@@ -41,13 +40,9 @@ export function LabelReview({ reading, cropUri, header, profileId }) {
   const footer = (
     <>
       <ErrorNotice error={error} />
-      {amount.quantity === 0 && (
-        <Text variant="label" color="carbs" align="center">
-          {t('label.amount.prompt')}
-        </Text>
-      )}
       <ReviewFooter
         summary={{ carbsG: mealItem?.carbsG, limitError, canConfirm }}
+        prompt={amount.quantity === 0 && t('label.amount.prompt')}
         onRetake={() => navigation.goBack()}
         onConfirm={form.handleSubmit(confirmMeal)}
       />

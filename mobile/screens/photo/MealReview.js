@@ -46,6 +46,7 @@ export function MealReview({ estimate, library, photo, profile }) {
       footer={
         <ReviewFooter
           summary={summary}
+          prompt={summary.uncheckedCount > 0 && t('photo.review.checkPrompt')}
           onRetake={() => navigation.goBack()}
           onConfirm={handleConfirm}
         />

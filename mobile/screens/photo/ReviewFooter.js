@@ -6,7 +6,9 @@ import { Row } from '../../components/Layout';
 import { ErrorNotice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 
-export function ReviewFooter({ summary: { carbsG, limitError, canConfirm }, onRetake, onConfirm }) {
+/** `prompt` says what is left to do before confirming. */
+export function ReviewFooter({ summary, prompt, onRetake, onConfirm }) {
+  const { carbsG, limitError, canConfirm } = summary;
   const { t } = useTranslation();
   const confirmLabel = Number.isFinite(carbsG)
     ? t('photo.review.confirm', { carbsG })
@@ -14,6 +16,11 @@ export function ReviewFooter({ summary: { carbsG, limitError, canConfirm }, onRe
   return (
     <>
       <ErrorNotice error={limitError} />
+      {prompt ? (
+        <Text variant="label" color="carbs" align="center">
+          {prompt}
+        </Text>
+      ) : null}
       <Row align="stretch">
         <Button variant="tinted" label={t('photo.review.retake')} onPress={onRetake} />
         <Button
