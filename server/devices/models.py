@@ -30,6 +30,3 @@ class Device(models.Model):
 
     class Meta:
         constraints = [models.UniqueConstraint(fields=["profile", "id"], name="unique_device_id")]
-
-    def __str__(self) -> str:
-        return str(self.id)

@@ -6,6 +6,7 @@ from django.db.models import Q, QuerySet, Value
 from django.db.models.functions import Greatest
 from django.utils import timezone
 
+from accounts.locking import lock_user
 from accounts.models import User
 from core.errors import ConflictError
 from devices.models import MAX_NAME_LENGTH, Device
@@ -48,7 +49,7 @@ def pair_device(
     should_reassign: bool,
 ) -> Device:
     # Serialises pairings across all of the owner's profiles.
-    User.objects.select_for_update(no_key=True).get(id=profile.owner_user_id)
+    lock_user(profile.owner_user)
     device = profile.devices.filter(id=device_id).first()
     if device and device.is_paired:
         return device

@@ -7,7 +7,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from core.requests import get_user
+from core.requests import get_user, validate_body
 from devices.models import Device
 from devices.serializers import DeviceChangeSerializer, DevicePairingSerializer, DeviceSerializer
 from devices.services import pair_device, unpair_device, update_device
@@ -32,11 +32,8 @@ class DeviceView(APIView):
     def put(self, request: Request, profile_id: UUID, device_id: UUID) -> Response:
         user = get_user(request)
         profile = get_accessible_profile(user, AccessLevel.WRITE, profile_id)
-        serializer = DevicePairingSerializer(data=request.data)
-        serializer.is_valid(raise_exception=True)
-        device = pair_device(
-            user=user, profile=profile, device_id=device_id, **serializer.validated_data
-        )
+        body = validate_body(request, DevicePairingSerializer)
+        device = pair_device(user=user, profile=profile, device_id=device_id, **body)
         return Response(DeviceSerializer(device).data)
 
     @extend_schema(request=DeviceChangeSerializer, responses=DeviceSerializer)
