@@ -85,6 +85,15 @@ test('privacy', async ({ page }) => {
   await saveScreenshot(page, 'account-privacy-photos');
 });
 
+test('an adult with their own profile', async ({ page }) => {
+  const profile = { name: 'Alex', birthDate: '1994-06-12', isGuardian: false };
+  await signIn(page, (await createPatientAccount({ profile })).user.phone);
+  await openTab(page, 'Me');
+  await saveScreenshotAt(page, t('me.sections.care_self'), 'account-me-adult');
+  await openMeRow(page, 'privacy');
+  await saveScreenshotAt(page, t('account.privacy.nobodyElse'), 'account-privacy-adult');
+});
+
 test('delete account', async ({ page }) => {
   await signInGuardian(page);
   await openMeRow(page, 'deleteAccount');

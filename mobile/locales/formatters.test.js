@@ -24,7 +24,7 @@ test('an entry shows the clock time of its own offset', () => {
 test.each([
   [-2, 'just now'],
   [4, '4 min ago'],
-  [115, '1 h 55 min ago'],
+  [115, '1\u00a0h\u00a055\u00a0min ago'],
   [430, '7 h ago'],
   [4400, '3 days ago'],
 ])('formats an age of %d minutes as %j', (minutes, expected) => {

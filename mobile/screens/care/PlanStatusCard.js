@@ -26,11 +26,11 @@ function IntensiveProgress({ plan, today }) {
   const dates = formatDayRange(t, getIntensiveRange(plan.intensiveStart));
   return (
     <>
+      <Text variant="caption" color="textMuted">
+        {t('care.intensive.titleWithDates', { dates })}
+      </Text>
       <Row>
         <Column fill>
-          <Text variant="caption" color="textMuted">
-            {t('care.intensive.titleWithDates', { dates })}
-          </Text>
           <Quantity
             variant="display"
             value={String(dayNumber)}

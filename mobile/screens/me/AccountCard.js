@@ -21,7 +21,9 @@ export function AccountCard() {
         <Avatar name={displayName} tone="exercise" size={56} />
         <Column fill align="flex-start">
           <Text variant="header">{displayName || t('me.account.addName')}</Text>
-          <Text color="textMuted">{formatPhoneNumber(phone)}</Text>
+          <Text variant="caption" color="textMuted">
+            {formatPhoneNumber(phone)}
+          </Text>
           {verified && <RoleBadge staffKind={staffKind} />}
         </Column>
         <IconBadge icon="create-outline" tone="neutral" />

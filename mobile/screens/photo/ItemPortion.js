@@ -54,5 +54,12 @@ export function ItemPortion({ item, name, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  checkbox: { flexGrow: 1, paddingHorizontal: SPACING.sm, borderRadius: RADIUS.full },
+  // A fixed basis keeps the button on the same line when its label changes.
+  checkbox: {
+    flexBasis: 96,
+    flexGrow: 1,
+    paddingVertical: 0,
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADIUS.full,
+  },
 });

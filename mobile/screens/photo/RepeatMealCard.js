@@ -34,7 +34,7 @@ export function RepeatMealCard({ meal, isUsed, onUsedChange }) {
           <Text variant="bodyStrong" role="heading">
             {isUsed ? t('photo.repeat.usedTitle', { date }) : t('photo.repeat.title', { date })}
           </Text>
-          <Text variant="caption" color="neutral" numberOfLines={2}>
+          <Text variant="caption" color="neutral">
             {joinDetails(meal.items.map((item) => item.name))}
           </Text>
         </Column>

@@ -13,17 +13,17 @@ export function PatientCard({ patient }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useNow();
+  const followUp = joinDetails([
+    patient.carePlan && t('care.nextFollowUp'),
+    formatNextFollowUp(t, patient.carePlan, getLocalDay(now)),
+  ]);
   return (
     <ListCard>
       <ListRow
         icon="calendar"
         tone={patient.missedFollowUp ? 'warning' : 'primary'}
-        title={joinDetails([t('care.title'), patient.carePlan && t('care.nextFollowUp')])}
-        subtitle={
-          patient.hasColleaguePlan
-            ? t('care.editor.colleague.title')
-            : formatNextFollowUp(t, patient.carePlan, getLocalDay(now))
-        }
+        title={t('care.title')}
+        subtitle={patient.hasColleaguePlan ? t('care.editor.colleague.title') : followUp}
         onPress={() => navigation.navigate('CarePlanEditor', { patientId: patient.id })}
       />
       {patient.isLogShared && (

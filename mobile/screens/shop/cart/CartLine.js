@@ -15,6 +15,20 @@ import { ProductPicture } from '../ProductPicture';
 import { ProductPrice } from '../ProductPrice';
 import { QuantityStepper } from '../QuantityStepper';
 
+function ProductHeading({ product }) {
+  return (
+    <Row gap="md">
+      <ProductPicture product={product} size={56} />
+      <Column fill>
+        <Text variant="small" color="textMuted">
+          {product.brand}
+        </Text>
+        <Text variant="bodyStrong">{product.name}</Text>
+      </Column>
+    </Row>
+  );
+}
+
 export function CartLine({ line, isMember }) {
   const { product, qty, unitPriceFen, previousUnitPriceFen } = line;
   const { t } = useTranslation();
@@ -34,20 +48,13 @@ export function CartLine({ line, isMember }) {
     <Card>
       <Row gap="xs" align="flex-start">
         <Column fill>
-          <Touchable
-            disabled={!product.active}
-            onPress={() => navigation.navigate('Product', { productId: product.id })}
-          >
-            <Row gap="md">
-              <ProductPicture product={product} size={56} />
-              <Column fill>
-                <Text variant="small" color="textMuted">
-                  {product.brand}
-                </Text>
-                <Text variant="bodyStrong">{product.name}</Text>
-              </Column>
-            </Row>
-          </Touchable>
+          {product.active ? (
+            <Touchable onPress={() => navigation.navigate('Product', { productId: product.id })}>
+              <ProductHeading product={product} />
+            </Touchable>
+          ) : (
+            <ProductHeading product={product} />
+          )}
         </Column>
         <IconButton
           icon="trash-outline"
@@ -60,7 +67,7 @@ export function CartLine({ line, isMember }) {
         <ProductPrice product={product} isMember={isMember} />
         {product.active && line.maxQty > 0 && <QuantityStepper line={line} />}
       </Row>
-      {previousUnitPriceFen !== null && (
+      {product.active && previousUnitPriceFen !== null && (
         <Notice
           tone="warning"
           icon="pricetag"
