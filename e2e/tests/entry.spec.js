@@ -8,7 +8,7 @@ async function listServerEntries(account) {
 }
 
 /** Reconnecting starts a sync, which otherwise runs once a minute. */
-async function reconnect(page) {
+async function reconnectDevice(page) {
   await page.context().setOffline(true);
   await expect(getText(page, 'You’re offline')).toBeVisible();
   await page.context().setOffline(false);
@@ -72,7 +72,7 @@ test('insulin that is undone on one phone disappears from the other', async ({
   await openTab(secondPage, 'Log');
   const waitForDoseCount = (expectedCount) =>
     expect(async () => {
-      await reconnect(secondPage);
+      await reconnectDevice(secondPage);
       const doseRow = secondPage.getByRole('button', { name: /Rapid insulin/ });
       await expect(doseRow).toHaveCount(expectedCount, { timeout: 2000 });
     }).toPass();

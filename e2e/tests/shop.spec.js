@@ -1,7 +1,6 @@
 import { formatPhoneNumber } from '../../mobile/locales/phoneFormatters';
 import { confirmDialog, getButton, getText, getTextbox, signIn } from '../support/actions';
 import { callApi, createPatientAccount } from '../support/api';
-import { API_URL } from '../support/environment';
 import { expect, t, test, testLogins } from '../support/fixtures';
 import { getRow } from '../support/profileActions';
 import {
@@ -137,7 +136,9 @@ test('cancelling before payment returns the stock', async ({ page }) => {
 
 test('a paid video plays from its order', async ({ page }) => {
   const account = await createPatientAccount();
-  const video = await createProduct({ category: 'video', videoUrl: `${API_URL}/dev/video.mp4` });
+  const videoUrl = 'https://localhost/course.mp4';
+  await page.route(videoUrl, (route) => route.fulfill({ path: 'server/dev/demo/video.mp4' }));
+  const video = await createProduct({ category: 'video', videoUrl });
   const order = await createOrder(account, [video]);
   await advanceOrder(order, ['confirmed', 'paid']);
   await signIn(page, account.user.phone);

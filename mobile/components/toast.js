@@ -33,7 +33,7 @@ function ToastCard({ isVisible, type, text1, props: { action }, hide }) {
   return (
     <Row
       role="status"
-      style={[styles.card, { backgroundColor: colors.surface, borderColor: colors.border }]}
+      style={[styles.card, { backgroundColor: colors.surface, borderColor: colors.inputBorder }]}
     >
       <Icon
         name={isError ? 'alert-circle' : 'checkmark-circle'}

@@ -60,7 +60,8 @@ class CatalogProductSerializer(ProductSerializer):
         extra_kwargs = {
             "price": {"min_value": MIN_PRICE},
             "member_price": {"min_value": MIN_PRICE},
-            "video_url": {"validators": [URLValidator(schemes=["https", "http"])]},
+            # Release builds on iOS and Android do not play cleartext HTTP.
+            "video_url": {"validators": [URLValidator(schemes=["https"])]},
         }
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:

@@ -74,7 +74,7 @@ export function PortionChooser({ food, amount, onChange }) {
       <Card tone="carbs" style={styles.card}>
         <Field
           error={amount.errorMessage}
-          hint={isValid && describeAmount(t, i18n.language, amount)}
+          hint={isValid && amount.portion && describeAmount(t, i18n.language, amount)}
         >
           <Row justify="space-between" wrap aria-live="polite">
             <Quantity

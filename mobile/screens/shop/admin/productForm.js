@@ -49,7 +49,7 @@ export function createProductSchema(t) {
       is: 'video',
       then: () =>
         createRequiredTextSchema(t, PRODUCT_MAX_LENGTHS.videoUrl).matches(
-          /^https?:\/\/\S+$/i,
+          /^https:\/\/\S+$/i,
           t('shop.editor.invalidVideoUrl'),
         ),
     }),
